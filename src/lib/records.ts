@@ -1,0 +1,12 @@
+export function indexBy<Item>(items: Item[], getKey: (item: Item) => string): Record<string, Item> {
+  return Object.fromEntries(items.map((item) => [getKey(item), item]));
+}
+
+export function omitKey<Value>(
+  record: Record<string, Value>,
+  key: string | number,
+): Record<string, Value> {
+  const copy = { ...record };
+  delete copy[key];
+  return copy;
+}

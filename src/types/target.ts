@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { metricSchema } from './metric';
+
+export const targetSchema = z.object({
+  id: z.string(),
+  /** Null for a default target, and in a draft. */
+  activityId: z.string().nullable(),
+  /** Null for a group target. */
+  athleteId: z.string().nullable(),
+  metric: metricSchema,
+  /** In SI units. */
+  value: z.number(),
+  direction: z.enum(['min', 'max']),
+});
+export type Target = z.infer<typeof targetSchema>;
+
+export type TargetStatus = 'inProgress' | 'met' | 'withinLimit' | 'exceeded';
+
+/** Hides a limit alert until the participant exceeds the limit again after `dismissedAt`. */
+export const alertDismissalSchema = z.object({
+  targetId: z.string(),
+  participantKey: z.string(),
+  dismissedAt: z.number(),
+});
