@@ -1,0 +1,36 @@
+import { BottomSheet, type BottomSheetProps } from './BottomSheet';
+import type { Choice } from './ChoiceBar';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+
+interface ChoiceSheetProps<Value> extends Pick<BottomSheetProps, 'title' | 'subtitle' | 'onClose'> {
+  choices: Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Closes after a choice. */
+export function ChoiceSheet<Value extends string>({
+  choices,
+  value,
+  onChange,
+  ...sheetProps
+}: ChoiceSheetProps<Value>) {
+  return (
+    <BottomSheet {...sheetProps}>
+      {choices.map((choice) => (
+        <ListRow
+          key={choice.value}
+          role="radio"
+          aria-checked={choice.value === value}
+          title={choice.label}
+          trailing={choice.value === value && <Icon name="check" color="accent" />}
+          onPress={() => {
+            onChange(choice.value);
+            sheetProps.onClose();
+          }}
+        />
+      ))}
+    </BottomSheet>
+  );
+}
