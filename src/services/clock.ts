@@ -1,0 +1,5 @@
+import type { Clock } from '../types/services/platform';
+
+export function createClock(): Clock {
+  return { getTime: () => Date.now() };
+}
