@@ -18,6 +18,17 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#13213A' },
+    // Expo's template and the libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WAKE_LOCK',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   plugins: [
     'expo-router',
@@ -35,6 +46,30 @@ const config: ExpoConfig = {
       'expo-build-properties',
       { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
     ],
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        isBackgroundEnabled: true,
+        modes: ['central'],
+        bluetoothAlwaysPermission:
+          'Loadline uses Bluetooth to find your athletes’ devices and receive their data, also while the phone is locked.',
+      },
+    ],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          foregroundService: { types: ['connectedDevice'] },
+          icons: [
+            { name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' },
+          ],
+        },
+      },
+    ],
+    // 3,000 activities of 10 kB take 30 MB. The limit reserves no space.
+    ['./plugins/withAsyncStorageSize.ts', { sizeMb: 256 }],
+    './plugins/withoutAndroidBackup.ts',
   ],
 };
 
