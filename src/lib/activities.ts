@@ -65,10 +65,15 @@ export function isActivityDownloaded(activity: Activity): boolean {
   return recordings.length > 0 && recordings.every(({ id }) => findCompleteDownload(activity, id));
 }
 
+/** False for a copy that came from the cloud, which has no samples and does not own its periods. */
+export function isOriginalActivity(activity: Activity, installationId: string): boolean {
+  return activity.installationId === installationId && activity.highSpeedThresholdMs !== null;
+}
+
 /** Derived on the recording phone; other phones display the cloud's value. */
 export function getActivityState(activity: Activity, installationId: string): ActivityState {
   if (activity.endedAt === null) return 'live';
-  if (activity.installationId !== installationId) {
+  if (!isOriginalActivity(activity, installationId)) {
     return activity.cloudState === null || activity.cloudState === 'live'
       ? 'ended'
       : activity.cloudState;

@@ -24,3 +24,5 @@ export const periodSchema = z.object({
   attemptCount: z.number(),
 });
 export type Period = z.infer<typeof periodSchema>;
+
+export type ClosedPeriod = Period & { endAt: number };
