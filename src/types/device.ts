@@ -14,11 +14,13 @@ export const deviceSchema = z.object({
   batteryPct: z.number().nullable(),
   lastSeenAt: z.number(),
   mappedAthleteId: z.string().nullable(),
+  /** The recording that this phone started on a tracker, until it stops. Outlives its activity. */
+  unstoppedRecordingId: z.number().optional(),
 });
 export type Device = z.infer<typeof deviceSchema>;
 
 /** A device that is advertising or connected. */
-export interface NearbyDevice extends Omit<Device, 'mappedAthleteId'> {
+export interface NearbyDevice extends Omit<Device, 'mappedAthleteId' | 'unstoppedRecordingId'> {
   rssiDbm: number | null;
 }
 

@@ -12,3 +12,23 @@ export const downloadFileSchema = z.object({
   complete: z.boolean(),
 });
 export type DownloadFile = z.infer<typeof downloadFileSchema>;
+
+/** `busy`: the device is recording. `unexpected`: a protocol or file read error, which is logged. */
+export type DownloadErrorCode =
+  | 'out-of-range'
+  | 'checksum'
+  | 'disk-full'
+  | 'missing-recording'
+  | 'busy'
+  | 'bluetooth-unavailable'
+  | 'unexpected';
+
+export interface FileProgress {
+  status: 'waiting' | 'downloading' | 'paused' | 'failed';
+  /** Null unless `status` is `failed`. */
+  errorCode: DownloadErrorCode | null;
+  /** The bytes on disk. */
+  receivedBytes: number;
+  /** Null until the device has reported the file size. */
+  totalBytes: number | null;
+}

@@ -1,0 +1,81 @@
+import { findIndexAfter } from '../../lib/sampleSeries';
+import type { AccountData } from '../../store/accountData';
+import type { StartedRecording } from '../../types/recording';
+import type { BluetoothConnection } from '../../types/services/bluetooth';
+import type { Unsubscribe } from '../../types/services/platform';
+import { getRecordedSamples, type StreamListener } from '../deviceDriver';
+import { decodeLivePacket, isPlausibleSuccessor, type LivePacket } from './livePacket';
+import { LIVE_CHARACTERISTIC } from './protocol';
+import type { TrackerClient } from './trackerClient';
+
+const PACKET_INTERVAL_MS = 1_000;
+
+interface StreamOptions {
+  account: AccountData;
+  connection: BluetoothConnection;
+  tracker: TrackerClient;
+  recording: StartedRecording;
+}
+
+/**
+ * Delivers the plausible live packets of `recording`. A packet carries no recording id, so one that
+ * skips ahead is either the first after a gap or a stale or corrupt one. The device's own elapsed
+ * time decides between them, which keeps the phone's clock out of the decision.
+ */
+export function streamTrackerSamples(
+  { account, connection, tracker, recording }: StreamOptions,
+  listener: StreamListener,
+): Unsubscribe {
+  const { logger } = account.services;
+  const { id, serial, startedAt } = recording;
+  let unconfirmedPackets: LivePacket[] = [];
+  let isStopped = false;
+
+  function getLatestTs(): number {
+    return getRecordedSamples(account, id).at(-1)?.ts ?? startedAt;
+  }
+
+  function deliverPacket({ sample, health }: LivePacket): void {
+    const samples = getRecordedSamples(account, id);
+    const nextIndex = findIndexAfter(samples, sample.ts);
+    const nextSample = samples[nextIndex];
+    if (!isPlausibleSuccessor(samples[nextIndex - 1], sample, startedAt)) return;
+    if (nextSample && !isPlausibleSuccessor(sample, nextSample, startedAt)) return;
+
+    listener.onSample(sample);
+    if (!nextSample) listener.onPacket(health);
+  }
+
+  async function confirmPackets(): Promise<void> {
+    try {
+      const { recordingId, elapsedMs } = await tracker.getStatus();
+      if (isStopped || recordingId !== id) return;
+      for (const packet of unconfirmedPackets) {
+        const maxTs = Math.max(startedAt + elapsedMs, getLatestTs() + PACKET_INTERVAL_MS);
+        if (packet.sample.ts <= maxTs) deliverPacket(packet);
+      }
+    } catch (error) {
+      if (!isStopped) logger.logError(`Reading the elapsed time of ${serial} failed`, error);
+    } finally {
+      unconfirmedPackets = [];
+    }
+  }
+
+  function handlePacket(packet: LivePacket): void {
+    if (packet.sample.ts <= getLatestTs() + PACKET_INTERVAL_MS) return deliverPacket(packet);
+    unconfirmedPackets.push(packet);
+    if (unconfirmedPackets.length === 1) void confirmPackets();
+  }
+
+  const unsubscribe = connection.onNotification(LIVE_CHARACTERISTIC, (bytes) => {
+    try {
+      handlePacket(decodeLivePacket(bytes, startedAt));
+    } catch (error) {
+      logger.logError(`Discarded a live packet of ${serial}`, error);
+    }
+  });
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
+}
