@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, Zip, ZipDeflate, type DeflateOptions } from 'fflate';
 
 import { countArchiveSamples, listArchiveEntries } from '../../lib/export/archiveEntries';
 import type { ExportData } from '../../lib/export/exportData';
@@ -7,7 +7,11 @@ import type { Services } from '../../types/services';
 import type { Checkpoint } from './checkpoint';
 import { ExportError } from './exportError';
 
-const COMPRESSION_LEVEL = 1;
+/**
+ * Compression is the export's largest cost. This text is so repetitive that the fastest level and
+ * the smallest hash table give a file only about a tenth larger than the defaults do.
+ */
+const DEFLATE_OPTIONS: DeflateOptions = { level: 1, mem: 0 };
 /** The zip format cannot store a modification time before 1980 in any time zone. */
 const MIN_ZIP_TIMESTAMP = Date.UTC(1980, 0, 2);
 
@@ -56,7 +60,7 @@ export async function writeArchive({ services, data, path, runCheckpoint }: Writ
     appendBytes(bytes);
   });
   for (const entry of entries) {
-    const stream = new ZipDeflate(entry.path, { level: COMPRESSION_LEVEL });
+    const stream = new ZipDeflate(entry.path, DEFLATE_OPTIONS);
     stream.mtime = Math.max(exportedAt, MIN_ZIP_TIMESTAMP);
     zip.add(stream);
     for (const { text, sampleCount } of entry.chunks) {

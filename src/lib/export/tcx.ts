@@ -1,4 +1,4 @@
-import { XMLBuilder } from 'fast-xml-parser';
+import XMLBuilder from 'fast-xml-builder';
 
 import type { LiveSample } from '../../types/sample';
 import { computeTotals } from '../totals';
@@ -9,7 +9,6 @@ import { formatUtcTime, getElapsedSeconds, roundValue } from './values';
 
 // In the objects below, key order is the schema's element order, and undefined omits an element.
 
-const MAX_SCHEMA_HEART_RATE_BPM = 255;
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 const documentBuilder = new XMLBuilder({ ignoreAttributes: false, format: true });
@@ -17,14 +16,14 @@ const documentBuilder = new XMLBuilder({ ignoreAttributes: false, format: true }
 const trackpointBuilder = new XMLBuilder({ processEntities: false });
 
 function sanitizeXmlText(text: string): string {
-  return text.replace(NON_XML_CHARACTERS, '\uFFFD');
+  return text.replace(NON_XML_CHARACTERS, '');
 }
 
 function buildHeartRate(hrBpm: number | null) {
-  return hrBpm === null || hrBpm > MAX_SCHEMA_HEART_RATE_BPM ? undefined : { Value: hrBpm };
+  return hrBpm === null ? undefined : { Value: hrBpm };
 }
 
-export function buildTrackpoint({ ts, distanceM, hrBpm, speedMs }: LiveSample) {
+function buildTrackpoint({ ts, distanceM, hrBpm, speedMs }: LiveSample) {
   return {
     Time: formatUtcTime(ts),
     DistanceMeters: distanceM ?? undefined,
