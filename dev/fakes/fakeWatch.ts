@@ -51,7 +51,12 @@ export function createFakeWatch(kind: WatchKind = 'wearOs'): FakeWatch {
       contextJson = json;
     },
     onChange: changes.subscribe,
-    phoneLink: { onSnapshot: messages.subscribe, requestSnapshot: changes.emit },
+    phoneLink: {
+      onSnapshot: messages.subscribe,
+      requestSnapshot() {
+        if (state === 'reachable') changes.emit();
+      },
+    },
     isReachable: () => state === 'reachable',
     setReachable: (isReachable) => setState(isReachable ? 'reachable' : 'unreachable'),
     setState,

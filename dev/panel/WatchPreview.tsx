@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { createAppLifecycle } from '../../src/services/appLifecycle';
 import { createLogger } from '../../src/services/logger';
-import type { WatchServices } from '../../watch-apps/wearos/src/snapshotReceiver';
 import { COLORS } from '../../watch-apps/wearos/src/theme';
 import { WatchApp } from '../../watch-apps/wearos/src/WatchApp';
+import type { WatchServices } from '../../watch-apps/wearos/src/watchServices';
 import type { FakeWatch } from '../fakes/fakeWatch';
 
 const DIAMETER = 200;

@@ -34,6 +34,9 @@ function listTargets(reading: WearerReading, status: Crossing['status']): Target
 }
 
 function listCrossings(previousReading: WearerReading, reading: WearerReading) {
+  // A download can change the totals of an ended activity.
+  if (previousReading.phase === 'ended') return [];
+
   return CROSSING_STATUSES.flatMap((status) => {
     const previousMetrics = listTargets(previousReading, status).map(({ metric }) => metric);
     return listTargets(reading, status)

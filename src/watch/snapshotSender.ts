@@ -32,10 +32,9 @@ export function createSnapshotSender(
   let backoffMs = MIN_BACKOFF_MS;
   let lastContext: { snapshot: WatchSnapshot; writtenAt: number } | null = null;
 
-  function isContextOutdated({ phase, athleteName }: WatchSnapshot): boolean {
+  function isContextOutdated({ athleteName }: WatchSnapshot): boolean {
     return (
-      lastContext?.snapshot.phase !== phase ||
-      lastContext.snapshot.athleteName !== athleteName ||
+      lastContext?.snapshot.athleteName !== athleteName ||
       hasElapsed(CONTEXT_INTERVAL_MS, lastContext.writtenAt, clock.getTime())
     );
   }
@@ -92,7 +91,9 @@ export function createSnapshotSender(
 
   return {
     queueSnapshot(snapshot) {
-      if (isContextOutdated(snapshot)) writeContext(snapshot);
+      const isPhaseChange = snapshot.phase !== lastContext?.snapshot.phase;
+      if (isPhaseChange) isBackingOff = false;
+      if (isPhaseChange || isContextOutdated(snapshot)) writeContext(snapshot);
       queuedSnapshot = snapshot;
       sendQueuedSnapshot();
     },

@@ -1,5 +1,5 @@
 import { listLiveActivities } from '../lib/activities';
-import { listParticipants } from '../lib/participants';
+import { findParticipant } from '../lib/participants';
 import type { Activity } from '../types/activity';
 import type { Participant } from '../types/assignment';
 import type { Athlete } from '../types/athlete';
@@ -44,9 +44,7 @@ function findLiveAssignment({ watchAthleteId, activitiesById, installationId }: 
 
 function findParticipation(activity: Activity | undefined, athlete: Athlete): Participation | null {
   if (activity?.deletedAt !== null) return null;
-  const participant = listParticipants(activity.assignments).find(
-    ({ athleteId }) => athleteId === athlete.id,
-  );
+  const participant = findParticipant(activity.assignments, athlete.id);
   return participant ? { activity, participant } : null;
 }
 

@@ -18,7 +18,7 @@ const withWatchManifest: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
     const { modResults } = modConfig;
     modResults.manifest['uses-feature'] = [
-      { $: { 'android:name': 'android.hardware.type.watch' } },
+      { $: { 'android:name': 'android.hardware.type.watch', 'android:required': 'true' } },
     ];
     Manifest.addMetaDataItemToMainApplication(
       Manifest.getMainApplicationOrThrow(modResults),

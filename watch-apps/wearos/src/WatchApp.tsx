@@ -4,8 +4,9 @@ import { useStore } from 'zustand';
 
 import { WatchScreen } from './components/WatchScreen';
 import { createDisplayStore } from './displayStore';
-import { startSnapshotReceiver, type WatchServices } from './snapshotReceiver';
+import { startSnapshotReceiver } from './snapshotReceiver';
 import { COLORS, DiameterContext } from './theme';
+import type { WatchServices } from './watchServices';
 
 interface WatchAppProps {
   services: WatchServices;

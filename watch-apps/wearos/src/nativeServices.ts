@@ -6,7 +6,7 @@ import { createLogger } from '../../../src/services/logger';
 import { onWearMessage, sendWearMessage } from '../../../src/services/watch/wearOsMessages';
 import type { Logger } from '../../../src/types/services/platform';
 import type { PhoneLink } from '../../../src/types/services/watch';
-import type { WatchServices } from './snapshotReceiver';
+import type { WatchServices } from './watchServices';
 
 const VIBRATION_DURATIONS_MS = { targetMet: 250, limitExceeded: 800 };
 

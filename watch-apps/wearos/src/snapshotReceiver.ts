@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import type { Services } from '../../../src/types/services';
 import type { Unsubscribe } from '../../../src/types/services/platform';
-import type { PhoneLink } from '../../../src/types/services/watch';
 import {
   isActivityPhase,
   WATCH_SNAPSHOT_VERSION,
@@ -10,21 +8,14 @@ import {
   type WatchAlert,
   type WatchSnapshot,
 } from '../../../src/types/watchSnapshot';
+import { createActivityMode } from './activityMode';
 import type { DisplayStore } from './displayStore';
+import type { WatchServices } from './watchServices';
 
 const STALE_TIMEOUT_MS = 5_000;
 const ALERT_DURATION_MS = 4_000;
-/** Lets the screen turn off when the phone stops sending in the middle of an activity. */
-const KEEP_AWAKE_TIMEOUT_MS = 10 * 60_000;
 
 const versionSchema = z.object({ version: z.number() });
-
-export interface WatchServices extends Pick<
-  Services,
-  'appLifecycle' | 'haptics' | 'keepAwake' | 'logger'
-> {
-  phoneLink: PhoneLink;
-}
 
 type TimeoutId = ReturnType<typeof setTimeout> | undefined;
 
@@ -42,23 +33,10 @@ function findNewAlert(snapshot: WatchSnapshot, previous: WatchSnapshot): WatchAl
 
 /** Writes the phone's snapshots to `store` until the returned function is called. */
 export function startSnapshotReceiver(services: WatchServices, store: DisplayStore): Unsubscribe {
-  const { appLifecycle, haptics, keepAwake, logger, phoneLink } = services;
+  const { appLifecycle, haptics, logger, phoneLink } = services;
+  const activityMode = createActivityMode(services);
   let staleTimeoutId: TimeoutId;
   let alertTimeoutId: TimeoutId;
-  let keepAwakeTimeoutId: TimeoutId;
-  let releaseLock: (() => void) | null = null;
-
-  function releaseKeepAwake(): void {
-    clearTimeout(keepAwakeTimeoutId);
-    releaseLock?.();
-    releaseLock = null;
-  }
-
-  function renewKeepAwake(): void {
-    clearTimeout(keepAwakeTimeoutId);
-    keepAwakeTimeoutId = setTimeout(releaseKeepAwake, KEEP_AWAKE_TIMEOUT_MS);
-    releaseLock ??= keepAwake.acquireLock();
-  }
 
   function showAlert(alert: WatchAlert): void {
     haptics.playFeedback(alert.status === 'met' ? 'targetMet' : 'limitExceeded');
@@ -75,9 +53,9 @@ export function startSnapshotReceiver(services: WatchServices, store: DisplaySto
     clearTimeout(staleTimeoutId);
     if (isActivityPhase(snapshot.phase)) {
       staleTimeoutId = setTimeout(() => store.setState({ isStale: true }), STALE_TIMEOUT_MS);
-      renewKeepAwake();
+      activityMode.renew();
     } else {
-      releaseKeepAwake();
+      activityMode.exit();
     }
 
     // An alert in the first snapshot happened before the app opened.
@@ -108,6 +86,6 @@ export function startSnapshotReceiver(services: WatchServices, store: DisplaySto
     subscriptions.forEach((unsubscribe) => unsubscribe());
     clearTimeout(staleTimeoutId);
     clearTimeout(alertTimeoutId);
-    releaseKeepAwake();
+    activityMode.exit();
   };
 }

@@ -7,9 +7,9 @@ import { TimeOfDay } from './TimeOfDay';
 import { WatchText } from './WatchText';
 
 // Each width fits the chord of the round screen at that element's height.
-const NAME_WIDTH = 104;
-const STATUS_WIDTH = 138;
-const METRICS_WIDTH = 146;
+const NAME_WIDTH = 100;
+const STATUS_WIDTH = 136;
+const METRICS_WIDTH = 140;
 /** The lowest opacity at which the labels keep a contrast ratio of 4.5. */
 const STALE_OPACITY = 0.63;
 
@@ -43,7 +43,7 @@ export function ActivityScreen({ snapshot, isStale }: ActivityScreenProps) {
   const scale = useScale();
   const opacity = isStale || snapshot.phase === 'signalLost' ? STALE_OPACITY : 1;
   return (
-    <View style={[styles.screen, { paddingTop: 6 * scale }]}>
+    <View style={[styles.screen, { paddingTop: 4 * scale }]}>
       <WatchText role="heading" variant="name" style={{ maxWidth: NAME_WIDTH * scale }}>
         {snapshot.athleteName}
       </WatchText>
@@ -56,7 +56,7 @@ export function ActivityScreen({ snapshot, isStale }: ActivityScreenProps) {
           width: METRICS_WIDTH * scale,
           gap: 2 * scale,
           marginTop: 2 * scale,
-          marginBottom: 8 * scale,
+          marginBottom: 9 * scale,
           opacity,
         }}
       >
