@@ -14,7 +14,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   experiments: { reactCompiler: true },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#13213A' },
@@ -67,6 +71,7 @@ const config: ExpoConfig = {
         },
       },
     ],
+    ['@bacons/apple-targets', { root: './watch-apps' }],
     // 3,000 activities of 10 kB take 30 MB. The limit reserves no space.
     ['./plugins/withAsyncStorageSize.ts', { sizeMb: 256 }],
     './plugins/withoutAndroidBackup.ts',

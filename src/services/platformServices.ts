@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 
 import type { Services } from '../types/services';
@@ -7,6 +6,7 @@ import { createClock } from './clock';
 import { createHaptics } from './haptics';
 import { createIdGenerator } from './ids';
 import { createKeepAwake } from './keepAwake';
+import { createKeyValueStore } from './keyValueStore';
 import { createLogger } from './logger';
 import { createNetwork } from './network';
 import { createSystemSettings } from './systemSettings';
@@ -28,7 +28,7 @@ export function createPlatformServices(): PlatformServices {
     haptics: createHaptics(logger),
     ids: createIdGenerator(),
     keepAwake: createKeepAwake(appLifecycle, logger),
-    keyValueStore: AsyncStorage,
+    keyValueStore: createKeyValueStore(),
     logger,
     network: createNetwork(logger),
     systemSettings: createSystemSettings(logger),
