@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 
-import { viewPayload } from './errors';
+import { viewPayload } from './integerFields';
 
 const WIDE_HEART_RATE_FLAG = 0b01;
 const STRIDE_LENGTH_FLAG = 0b01;

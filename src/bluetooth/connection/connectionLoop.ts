@@ -7,6 +7,7 @@ import type { DeviceDriver, DeviceSession } from '../deviceDriver';
 import type { AvailabilityMonitor } from './availabilityMonitor';
 import type { DeviceRegistry } from './deviceRegistry';
 import { pollReadings } from './pollReadings';
+import { retainNotifications } from './retainNotifications';
 import type { SharedScan } from './sharedScan';
 
 const RECONNECT_BACKOFF = { initialDelayMs: 250, maxDelayMs: 4_000 };
@@ -149,7 +150,7 @@ export async function runConnectionLoop(
     try {
       await waitForNextAttempt();
       throwIfAborted(signal);
-      await runSession(await connectDevice());
+      await runSession(retainNotifications(await connectDevice()));
     } catch (error) {
       if (signal.aborted) return;
       logger.logError(`Connecting to ${serial} failed`, error);

@@ -17,6 +17,8 @@ import {
 const RECONCILE_RETRY_DELAY_MS = 3_000;
 /** How long a device without an open assignment is waited for, to stop its recording. */
 const UNASSIGNED_TIMEOUT_MS = 120_000;
+/** Outlasts the scan of an abandoned attempt, which would otherwise trigger the next for ever. */
+const ABANDONED_COOLDOWN_MS = 15_000;
 /** A device that leaves a live activity records on until the packet that covers its last second. */
 const LAST_PACKET_DELAY_MS = 1_200;
 
@@ -37,6 +39,7 @@ export function createDeviceRecorder(
   const runExclusive = pLimit(1);
   let assignedActivityId: string | null = null;
   let canTakeOver = false;
+  let abandonedAt = -Infinity;
   let releaseLease: Unsubscribe | null = null;
   let stream: { recordingId: number; unsubscribe: Unsubscribe } | null = null;
   let reconcileTimer: ReturnType<typeof setTimeout> | undefined;
@@ -51,13 +54,18 @@ export function createDeviceRecorder(
     clearTimeout(releaseTimer);
     releaseLease ??= pool.acquireLease(serial);
     if (assignedActivityId === null)
-      releaseTimer = setTimeout(releaseConnection, UNASSIGNED_TIMEOUT_MS);
+      releaseTimer = setTimeout(abandonConnection, UNASSIGNED_TIMEOUT_MS);
   }
 
   function releaseConnection(): void {
     clearTimeout(releaseTimer);
     releaseLease?.();
     releaseLease = null;
+  }
+
+  function abandonConnection(): void {
+    abandonedAt = clock.getTime();
+    releaseConnection();
   }
 
   function handlePacket(health: DeviceHealth): void {
@@ -158,6 +166,7 @@ export function createDeviceRecorder(
     },
     /** Connects a device without an open assignment for one reconciliation. */
     connectOnce: (): void => {
+      if (Math.abs(clock.getTime() - abandonedAt) < ABANDONED_COOLDOWN_MS) return;
       if (!releaseLease && !pool.getState(serial).session) retainConnection();
     },
     handleConnectionChange: (): void => {

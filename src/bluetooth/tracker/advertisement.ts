@@ -1,6 +1,6 @@
 import type { Advertisement } from '../../types/services/bluetooth';
 import type { DeviceIdentity } from '../deviceDriver';
-import { viewPayload } from '../errors';
+import { viewPayload } from '../integerFields';
 import { toBatteryPct } from '../standardSensorCodec';
 import { formatSerial } from './protocol';
 

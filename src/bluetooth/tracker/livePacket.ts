@@ -1,17 +1,12 @@
-import type { CounterField, LiveSample } from '../../types/sample';
+import type { LiveSample } from '../../types/sample';
 import type { DeviceHealth } from '../deviceDriver';
-import { ProtocolError, viewPayload } from '../errors';
-import { getUint24 } from '../integerFields';
+import { ProtocolError } from '../errors';
+import { getUint24, viewPayload } from '../integerFields';
 import { toBatteryPct } from '../standardSensorCodec';
 
 export const LIVE_PACKET_LENGTH = 20;
 export const GPS_FIX_FLAG = 0b01;
 export const STORAGE_FULL_FLAG = 0b10;
-
-/** Limits on a counter's increase in one second, far above any athlete's. */
-const MAX_DISTANCE_ABOVE_PEAK_SPEED_M = 30;
-const MAX_LOAD_PER_SECOND = 100;
-const MAX_ACCELERATIONS_PER_SECOND = 2;
 
 export interface LivePacket {
   sample: LiveSample;
@@ -56,30 +51,4 @@ export function decodeLivePacket(bytes: Uint8Array, startedAt: number): LivePack
       isStorageFull: (flags & STORAGE_FULL_FLAG) !== 0,
     },
   };
-}
-
-/**
- * True if `later` follows `earlier` in time, and no counter decreases or increases impossibly fast
- * between them. Without `earlier`, compares with the zero counters at `startedAt`.
- */
-export function isPlausibleSuccessor(
-  earlier: LiveSample | undefined,
-  later: LiveSample,
-  startedAt: number,
-): boolean {
-  const intervalS = (later.ts - (earlier?.ts ?? startedAt)) / 1000;
-  const maxSpeedMs = (later.peakSpeedMs ?? 0) + MAX_DISTANCE_ABOVE_PEAK_SPEED_M;
-
-  function isWithinRate(field: CounterField, maxPerSecond: number): boolean {
-    const increase = (later[field] ?? 0) - (earlier?.[field] ?? 0);
-    return increase >= 0 && increase <= maxPerSecond * intervalS;
-  }
-
-  return (
-    intervalS > 0 &&
-    isWithinRate('distanceM', maxSpeedMs) &&
-    isWithinRate('hsDistanceM', maxSpeedMs) &&
-    isWithinRate('playerLoad', MAX_LOAD_PER_SECOND) &&
-    isWithinRate('accelCount', MAX_ACCELERATIONS_PER_SECOND)
-  );
 }

@@ -1,7 +1,7 @@
 import type { Logger, Unsubscribe } from '../../types/services/platform';
 import type { DeviceInfo, SessionOptions } from '../deviceDriver';
-import { ProtocolError, viewPayload } from '../errors';
-import { getUint24 } from '../integerFields';
+import { ProtocolError } from '../errors';
+import { getUint24, viewPayload } from '../integerFields';
 import { toBatteryPct } from '../standardSensorCodec';
 import { createCommandChannel } from './commandChannel';
 import {

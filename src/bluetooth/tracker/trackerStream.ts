@@ -1,11 +1,13 @@
 import { findIndexAfter } from '../../lib/sampleSeries';
 import type { AccountData } from '../../store/accountData';
 import type { StartedRecording } from '../../types/recording';
+import type { LiveSample } from '../../types/sample';
 import type { BluetoothConnection } from '../../types/services/bluetooth';
 import type { Unsubscribe } from '../../types/services/platform';
 import { getRecordedSamples, type StreamListener } from '../deviceDriver';
-import { decodeLivePacket, isPlausibleSuccessor, type LivePacket } from './livePacket';
+import { decodeLivePacket, type LivePacket } from './livePacket';
 import { LIVE_CHARACTERISTIC } from './protocol';
+import { createSampleFilter, isPlausibleSuccessor } from './sampleFilter';
 import type { TrackerClient } from './trackerClient';
 
 const PACKET_INTERVAL_MS = 1_000;
@@ -28,6 +30,7 @@ export function streamTrackerSamples(
 ): Unsubscribe {
   const { logger } = account.services;
   const { id, serial, startedAt } = recording;
+  const filterSample = createSampleFilter(startedAt, getRecordedSamples(account, id).at(-1));
   let unconfirmedPackets: LivePacket[] = [];
   let isStopped = false;
 
@@ -35,15 +38,24 @@ export function streamTrackerSamples(
     return getRecordedSamples(account, id).at(-1)?.ts ?? startedAt;
   }
 
-  function deliverPacket({ sample, health }: LivePacket): void {
+  function deliverLateSample(sample: LiveSample): void {
     const samples = getRecordedSamples(account, id);
     const nextIndex = findIndexAfter(samples, sample.ts);
     const nextSample = samples[nextIndex];
-    if (!isPlausibleSuccessor(samples[nextIndex - 1], sample, startedAt)) return;
-    if (nextSample && !isPlausibleSuccessor(sample, nextSample, startedAt)) return;
+    const fitsGap =
+      nextSample !== undefined &&
+      isPlausibleSuccessor(samples[nextIndex - 1], sample, startedAt) &&
+      isPlausibleSuccessor(sample, nextSample, startedAt);
+    if (fitsGap) listener.onSample(sample);
+  }
 
-    listener.onSample(sample);
-    if (!nextSample) listener.onPacket(health);
+  function deliverPacket({ sample, health }: LivePacket): void {
+    if (sample.ts <= getLatestTs()) return deliverLateSample(sample);
+
+    const acceptedSample = filterSample(sample);
+    if (!acceptedSample) return;
+    listener.onSample(acceptedSample);
+    listener.onPacket(health);
   }
 
   async function confirmPackets(): Promise<void> {
