@@ -14,6 +14,8 @@ import { ExportError } from './exportError';
 const DEFLATE_OPTIONS: DeflateOptions = { level: 1, mem: 0 };
 /** The zip format cannot store a modification time before 1980 in any time zone. */
 const MIN_ZIP_TIMESTAMP = Date.UTC(1980, 0, 2);
+const ZIP_ORIGIN_UNIX = 3;
+const UNIX_REGULAR_FILE_MODE = 0o100644;
 
 export interface WriteRequest {
   services: Services;
@@ -43,6 +45,15 @@ export async function writeSummary({ services, data, path, runCheckpoint }: Writ
   }
 }
 
+function createEntryStream(path: string, modifiedAt: number): ZipDeflate {
+  const stream = new ZipDeflate(path, DEFLATE_OPTIONS);
+  stream.mtime = Math.max(modifiedAt, MIN_ZIP_TIMESTAMP);
+  // With the default origin, MS-DOS, Info-ZIP's unzip decodes a UTF-8 name as a DOS code page.
+  stream.os = ZIP_ORIGIN_UNIX;
+  stream.attrs = UNIX_REGULAR_FILE_MODE << 16;
+  return stream;
+}
+
 /** Streams the zip to `path`, holding one chunk of text in memory at a time. */
 export async function writeArchive({ services, data, path, runCheckpoint }: WriteRequest) {
   const exportedAt = services.clock.getTime();
@@ -60,8 +71,7 @@ export async function writeArchive({ services, data, path, runCheckpoint }: Writ
     appendBytes(bytes);
   });
   for (const entry of entries) {
-    const stream = new ZipDeflate(entry.path, DEFLATE_OPTIONS);
-    stream.mtime = Math.max(exportedAt, MIN_ZIP_TIMESTAMP);
+    const stream = createEntryStream(entry.path, exportedAt);
     zip.add(stream);
     for (const { text, sampleCount } of entry.chunks) {
       stream.push(strToU8(text));

@@ -19,13 +19,18 @@ function sanitizeXmlText(text: string): string {
   return text.replace(NON_XML_CHARACTERS, '');
 }
 
+/** Drops the milliseconds: with them, GoldenCheetah replaces some readings by interpolation. */
+function formatTcxTime(timestamp: number): string {
+  return `${formatUtcTime(timestamp).slice(0, -'.000Z'.length)}Z`;
+}
+
 function buildHeartRate(hrBpm: number | null) {
   return hrBpm === null ? undefined : { Value: hrBpm };
 }
 
 function buildTrackpoint({ ts, distanceM, hrBpm, speedMs }: LiveSample) {
   return {
-    Time: formatUtcTime(ts),
+    Time: formatTcxTime(ts),
     DistanceMeters: distanceM ?? undefined,
     HeartRateBpm: buildHeartRate(hrBpm),
     Extensions: speedMs === null ? undefined : { 'ns3:TPX': { 'ns3:Speed': speedMs } },
@@ -35,7 +40,7 @@ function buildTrackpoint({ ts, distanceM, hrBpm, speedMs }: LiveSample) {
 function buildLap({ periods }: ExportData, { segments }: ExportParticipant, lap: Lap) {
   const totals = computeTotals(segments, lap);
   return {
-    '@_StartTime': formatUtcTime(lap.startAt),
+    '@_StartTime': formatTcxTime(lap.startAt),
     TotalTimeSeconds: getElapsedSeconds(lap.startAt, lap.endAt),
     // The schema requires DistanceMeters and Calories even when they were not measured.
     DistanceMeters: roundValue(totals.distanceM) ?? 0,
@@ -60,7 +65,7 @@ function formatEnvelope(data: ExportData, participant: ExportParticipant, laps: 
         Activity: {
           // GoldenCheetah reads "Other" with distance and no position as a pool swim.
           '@_Sport': 'Running',
-          Id: formatUtcTime(data.activity.startedAt),
+          Id: formatTcxTime(data.activity.startedAt),
           Lap: laps.map((lap) => buildLap(data, participant, lap)),
           Notes: sanitizeXmlText(`${data.activity.name}: ${participant.name}`),
         },

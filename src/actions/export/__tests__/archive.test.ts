@@ -24,6 +24,14 @@ describe('the zip', () => {
     expect(markedPaths.sort()).toEqual(['periods.csv', 'samples/Amara-Okafor.csv', 'summary.csv']);
   });
 
+  it('marks entries as readable Unix files, so that unzip keeps their UTF-8 names', async () => {
+    const archive = await exportArchive();
+
+    const { made, fileAttr } = archive.readHeader('summary.csv');
+
+    expect({ origin: made >> 8, mode: fileAttr }).toEqual({ origin: 3, mode: 0o644 });
+  });
+
   it('keeps every row of a recording that spans many chunks', async () => {
     const archive = await exportArchive({
       endedAt: 5_400_000,

@@ -121,6 +121,7 @@ export async function readArchive({ services }, zipPath) {
   const xmlParser = new DOMParser({ onError: onWarningStopParsing });
   return {
     paths: zip.getEntries().map(({ entryName }) => entryName),
+    readHeader: (path) => zip.getEntry(path).header,
     readText,
     readCsv,
     readColumn: (path, header) => readCsv(path).map((row) => row[header]),

@@ -55,11 +55,17 @@ describe('a TCX file', () => {
     const tcx = await exportTcx();
 
     expect(listChildren(listElements(tcx, 'Trackpoint')[1])).toEqual([
-      ['Time', '1970-01-01T00:00:02.000Z'],
+      ['Time', '1970-01-01T00:00:02Z'],
       ['DistanceMeters', '6'],
       ['HeartRateBpm', '140'],
       ['Extensions', expect.any(String)],
     ]);
+  });
+
+  it('gives times in whole seconds', async () => {
+    const tcx = await exportTcx({ recordings: [buildTrackerRecording({ startedAt: 639 })] });
+
+    expect(listElements(tcx, 'Time')[0].textContent).toBe('1970-01-01T00:00:01Z');
   });
 
   it('writes speed in the activity extension', async () => {
@@ -74,7 +80,7 @@ describe('a TCX file', () => {
     const tcx = await exportTcx({ recordings: [buildStrapRecording()] });
 
     expect(listChildren(listElements(tcx, 'Trackpoint')[0])).toEqual([
-      ['Time', '1970-01-01T00:00:01.000Z'],
+      ['Time', '1970-01-01T00:00:01Z'],
       ['HeartRateBpm', '140'],
     ]);
   });
@@ -90,12 +96,12 @@ describe('a TCX file', () => {
 });
 
 describe('TCX laps', () => {
-  it('start at the start of the activity and at each period edge', async () => {
+  it('start with the activity and in the second of each period edge', async () => {
     const tcx = await exportTcx({ periods: PERIODS });
 
     const startTimes = listElements(tcx, 'Lap').map((lap) => lap.getAttribute('StartTime'));
 
-    expect(startTimes.map(Date.parse)).toEqual([0, 2_000, 4_500, 9_000]);
+    expect(startTimes.map(Date.parse)).toEqual([0, 2_000, 4_000, 9_000]);
   });
 
   it('contain the samples of their interval', async () => {
