@@ -16,6 +16,11 @@ export function getActivityWindow(activity: Activity): TimeWindow {
   return { startAt: activity.startedAt, endAt: activity.endedAt };
 }
 
+/** 0 while the activity is live. */
+export function getActivityDurationMs({ startedAt, endedAt }: Activity): number {
+  return (endedAt ?? startedAt) - startedAt;
+}
+
 /** The activities that users see, newest first. */
 export function listVisibleActivities(activitiesById: Record<string, Activity>): Activity[] {
   return Object.values(activitiesById)
@@ -60,9 +65,12 @@ export function findCompleteDownload(
   return activity.downloadFiles.find((file) => file.recordingId === recordingId && file.complete);
 }
 
+export function hasPendingDownload(activity: Activity): boolean {
+  return listDownloadableRecordings(activity).some(({ id }) => !findCompleteDownload(activity, id));
+}
+
 export function isActivityDownloaded(activity: Activity): boolean {
-  const recordings = listDownloadableRecordings(activity);
-  return recordings.length > 0 && recordings.every(({ id }) => findCompleteDownload(activity, id));
+  return listDownloadableRecordings(activity).length > 0 && !hasPendingDownload(activity);
 }
 
 /** False for a copy that came from the cloud, which has no samples and does not own its periods. */

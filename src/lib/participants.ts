@@ -9,17 +9,28 @@ export function getParticipantKey(assignment: Assignment): string {
 
 /** In order of first assignment, so that cards and rows never reorder by themselves. */
 export function listParticipants(assignments: Assignment[]): Participant[] {
-  const participantsByKey = new Map<string, Participant>();
-  for (const assignment of assignments) {
-    const key = getParticipantKey(assignment);
-    participantsByKey.set(key, {
-      key,
-      athleteId: assignment.athleteId,
-      assignments: [...(participantsByKey.get(key)?.assignments ?? []), assignment],
-      lastAssignment: assignment,
-    });
-  }
-  return [...participantsByKey.values()];
+  const keys = [...new Set(assignments.map(getParticipantKey))];
+  return keys.flatMap((key) => findParticipant(assignments, key) ?? []);
+}
+
+export function findParticipant(
+  allAssignments: Assignment[],
+  key: string,
+): Participant | undefined {
+  const assignments = allAssignments
+    .filter((assignment) => getParticipantKey(assignment) === key)
+    .sort((first, second) => first.startAt - second.startAt);
+  const lastAssignment = assignments.find(({ endAt }) => endAt === null) ?? assignments.at(-1);
+  return (
+    lastAssignment && { key, athleteId: lastAssignment.athleteId, assignments, lastAssignment }
+  );
+}
+
+/** The participants that wear a device now. */
+export function listActiveParticipants(assignments: Assignment[]): Participant[] {
+  return listParticipants(assignments).filter(
+    ({ lastAssignment }) => lastAssignment.endAt === null,
+  );
 }
 
 /** The name and jersey number to display for whoever wore the device in `assignment`. */
@@ -33,4 +44,16 @@ export function getWearerLabel(
   if (!athlete || athlete.deletedAt !== null)
     return { name: DELETED_ATHLETE_NAME, jerseyNumber: null };
   return { name: athlete.name, jerseyNumber: athlete.jerseyNumber };
+}
+
+/** Like `findParticipant`, but a serial still resolves after its device has been given an athlete. */
+export function resolveParticipant(
+  assignments: Assignment[],
+  key: string,
+): Participant | undefined {
+  const deviceAssignment = assignments.filter(({ serial }) => serial === key).at(-1);
+  return (
+    findParticipant(assignments, key) ??
+    (deviceAssignment && findParticipant(assignments, getParticipantKey(deviceAssignment)))
+  );
 }

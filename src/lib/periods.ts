@@ -20,6 +20,11 @@ export function getNextPeriodIndex(periods: Pick<Period, 'index'>[]): number {
   return Math.max(0, ...periods.map((period) => period.index)) + 1;
 }
 
+/** 0 while the period is open. */
+export function getPeriodDurationMs({ startAt, endAt }: Period): number {
+  return (endAt ?? startAt) - startAt;
+}
+
 export function getDefaultPeriodName(index: number): string {
   return `Period ${index}`;
 }

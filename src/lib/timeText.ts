@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-export function padTwoDigits(value: number): string {
+function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
@@ -12,6 +12,12 @@ export function formatDuration(durationMs: number): string {
   const hours = Math.floor(totalSeconds / 3600);
   const text = `${padTwoDigits(Math.floor(totalSeconds / 60) % 60)}:${padTwoDigits(totalSeconds % 60)}`;
   return hours > 0 ? `${hours}:${text}` : text;
+}
+
+/** "4:20" for 4 hours and 20 minutes. */
+export function formatHoursAndMinutes(durationMs: number): string {
+  const totalMinutes = Math.round(durationMs / 60_000);
+  return `${Math.floor(totalMinutes / 60)}:${padTwoDigits(totalMinutes % 60)}`;
 }
 
 /** The largest whole unit: "12 s", "5 min", "2 h", "3 d". */

@@ -56,6 +56,15 @@ export function convertToSi(
   return displayValue * UNITS[units][quantity].factor;
 }
 
+function getFractionDigits(quantity: Quantity): number {
+  return quantity === 'speed' ? 1 : 0;
+}
+
+/** The smallest displayed increment, in SI units. */
+export function getDisplayStep(quantity: Quantity, format: DisplayFormat): number {
+  return convertToSi(quantity, 10 ** -getFractionDigits(quantity), format);
+}
+
 /** The number without its unit; a dash for null. */
 export function formatValue(
   quantity: Quantity,
@@ -63,7 +72,7 @@ export function formatValue(
   format: DisplayFormat,
 ): string {
   const displayValue = siValue === null ? null : convertFromSi(quantity, siValue, format);
-  return formatNumber(displayValue, quantity === 'speed' ? 1 : 0, format.locale);
+  return formatNumber(displayValue, getFractionDigits(quantity), format.locale);
 }
 
 /** The number with its unit; a dash for null. */

@@ -17,9 +17,13 @@ export type Target = z.infer<typeof targetSchema>;
 
 export type TargetStatus = 'inProgress' | 'met' | 'withinLimit' | 'exceeded';
 
-/** Hides a limit alert until the participant exceeds the limit again after `dismissedAt`. */
+/** Hides a limit alert until the participant exceeds the limit again. */
 export const alertDismissalSchema = z.object({
   targetId: z.string(),
   participantKey: z.string(),
-  dismissedAt: z.number(),
 });
+export type AlertDismissal = z.infer<typeof alertDismissalSchema>;
+
+/** The owner of a list of targets. */
+export type TargetScope =
+  { kind: 'default' } | { kind: 'draft' } | { kind: 'activity'; activityId: string };
