@@ -28,6 +28,7 @@ export const TEXT_STYLES = {
   figureSmall: buildFigureStyle(19, 24),
   figure: buildFigureStyle(30, 36),
   figureLarge: buildFigureStyle(38, 44),
+  figureExtraLarge: buildFigureStyle(56, 64),
   figureHero: buildFigureStyle(104, 112),
   rowTitle: buildTextStyle('Archivo_600SemiBold', 16, 21),
   body: buildTextStyle('Archivo_400Regular', 15, 21),

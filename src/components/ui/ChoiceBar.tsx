@@ -4,28 +4,14 @@ import { ScrollView, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/themeContext';
 import { AppText } from './AppText';
+import type { ChoiceProps } from './choices';
 import { Touchable } from './Touchable';
 
 /** Keeps part of the previous choice visible when the bar scrolls to the selection. */
 const SCROLL_MARGIN = 130;
 
-export interface Choice<Value> {
-  value: Value;
-  label: string;
-}
-
-interface ChoiceBarProps<Value> {
-  choices: Choice<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
 /** A single-choice bar that scrolls sideways when its choices do not fit. */
-export function ChoiceBar<Value extends string>({
-  choices,
-  value,
-  onChange,
-}: ChoiceBarProps<Value>) {
+export function ChoiceBar<Value extends string>({ choices, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});

@@ -1,13 +1,10 @@
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
-import type { Choice } from './ChoiceBar';
+import type { ChoiceProps } from './choices';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 
-interface ChoiceSheetProps<Value> extends Pick<BottomSheetProps, 'title' | 'subtitle' | 'onClose'> {
-  choices: Choice<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
+export type ChoiceSheetProps<Value> = ChoiceProps<Value> &
+  Pick<BottomSheetProps, 'title' | 'subtitle' | 'onClose'>;
 
 /** Closes after a choice. */
 export function ChoiceSheet<Value extends string>({

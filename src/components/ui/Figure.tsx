@@ -8,7 +8,7 @@ import { layoutStyles, Row } from './Layout';
 export interface FigureProps {
   value: string;
   unit?: string;
-  variant?: 'figureSmall' | 'figure' | 'figureLarge' | 'figureHero';
+  variant?: 'figureSmall' | 'figure' | 'figureLarge' | 'figureExtraLarge' | 'figureHero';
   color?: ColorRole;
 }
 

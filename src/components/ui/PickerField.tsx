@@ -3,17 +3,14 @@ import { Picker } from '@react-native-picker/picker';
 import { SIZES, SPACING } from '../../theme/dimensions';
 import { createThemedStyles, usePalette } from '../../theme/themeContext';
 import { TEXT_STYLES } from '../../theme/typography';
-import type { Choice } from './ChoiceBar';
+import type { ChoiceProps } from './choices';
 import { Field } from './Field';
 
 /** iOS draws the picker as a wheel; this height shows one row above and below the selection. */
 const WHEEL_HEIGHT = 104;
 
-interface PickerFieldProps<Value> {
+interface PickerFieldProps<Value> extends ChoiceProps<Value> {
   label: string;
-  choices: Choice<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
 }
 
 export function PickerField<Value extends string>({

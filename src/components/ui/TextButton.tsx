@@ -35,7 +35,12 @@ export function TextButton({
       onPress={() => onPress()}
       style={styles.button}
     >
-      <AppText variant={variant} color={color} style={isUnderlined && styles.underlined}>
+      <AppText
+        variant={variant}
+        color={color}
+        numberOfLines={1}
+        style={[styles.label, isUnderlined && styles.underlined]}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
@@ -45,6 +50,7 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   button: {
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
     flexDirection: 'row',
@@ -52,5 +58,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
+  label: { flexShrink: 1 },
   underlined: { textDecorationLine: 'underline' },
 });

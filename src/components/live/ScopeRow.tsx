@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { useDisplayFormat } from '../../hooks/useSettings';
+import { describeTarget } from '../../lib/targets';
+import { SPACING } from '../../theme/dimensions';
+import type { Target } from '../../types/target';
+import { AppText } from '../ui/AppText';
+import { Dropdown } from '../ui/Dropdown';
+import { layoutStyles, Row } from '../ui/Layout';
+
+export type LiveScope = 'activity' | 'period';
+
+interface ScopeRowProps {
+  target: Target | undefined;
+  scope: LiveScope;
+  /** Undefined before the first period. */
+  periodLabel: string | undefined;
+  onChange: (scope: LiveScope) => void;
+}
+
+export function ScopeRow({ target, scope, periodLabel, onChange }: ScopeRowProps) {
+  const format = useDisplayFormat();
+  return (
+    <Row style={styles.row}>
+      <AppText variant="caption" color="secondary" numberOfLines={2} style={layoutStyles.fill}>
+        {target
+          ? `${target.athleteId === null ? 'Group target' : 'Target'}: ${describeTarget(target, format)}`
+          : 'No target for the group'}
+      </AppText>
+      {periodLabel !== undefined && (
+        <Dropdown
+          title="Show totals for"
+          subtitle="Targets always count the whole activity."
+          choices={[
+            { value: 'activity', label: 'Whole activity' },
+            { value: 'period', label: periodLabel },
+          ]}
+          value={scope}
+          onChange={onChange}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 44, marginVertical: -SPACING.xs, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,44 @@
+import { useActivityTime } from '../../hooks/useActivityTime';
+import { buildChartValues } from '../../lib/chartSeries';
+import { formatDuration } from '../../lib/timeText';
+import type { Activity } from '../../types/activity';
+import type { Metric } from '../../types/metric';
+import type { SampleSegment, TimeWindow } from '../../types/sample';
+import type { Target } from '../../types/target';
+import { MetricChart } from './MetricChart';
+
+const RECENT_DURATION_MS = 120_000;
+
+interface ParticipantChartProps {
+  activity: Activity;
+  segments: SampleSegment[];
+  metric: Metric;
+  target: Target | undefined;
+  /** Omitted for the last two minutes. */
+  window?: TimeWindow;
+}
+
+export function ParticipantChart({
+  activity,
+  segments,
+  metric,
+  target,
+  window,
+}: ParticipantChartProps) {
+  const activityTime = useActivityTime(activity);
+  const endAt = window?.endAt ?? activityTime;
+  const startAt = Math.min(window?.startAt ?? endAt - RECENT_DURATION_MS, endAt);
+  const timeLabels = window
+    ? [startAt, (startAt + endAt) / 2, endAt].map((time) =>
+        formatDuration(time - activity.startedAt),
+      )
+    : ['−2 min', '−1 min', activity.endedAt === null ? 'Now' : 'End'];
+  const values = buildChartValues(
+    segments,
+    metric,
+    { startAt, endAt },
+    window?.startAt ?? activity.startedAt,
+  );
+
+  return <MetricChart metric={metric} values={values} target={target} timeLabels={timeLabels} />;
+}

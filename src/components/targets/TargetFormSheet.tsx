@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+
+import { deleteTarget, saveTarget, type TargetFields } from '../../actions/targets/editTargets';
+import { useAccount } from '../../hooks/useAccount';
+import { useAthlete } from '../../hooks/useAthletes';
+import { useDisplayFormat } from '../../hooks/useSettings';
+import { buildTargetFormSchema } from '../../lib/measurementForms';
+import { formatNumberInput } from '../../lib/numbers';
+import { DIRECTION_LABELS } from '../../lib/targets';
+import { convertFromSi, getUnitSymbol } from '../../lib/units';
+import type { Target, TargetScope } from '../../types/target';
+import { MetricBar } from '../metrics/MetricBar';
+import { ChoiceBar } from '../ui/ChoiceBar';
+import { buildChoices } from '../ui/choices';
+import { FormSheet } from '../ui/FormSheet';
+import { FormTextField } from '../ui/FormTextField';
+
+interface TargetFormSheetProps {
+  scope: TargetScope;
+  athleteId: string | null;
+  /** Omitted to add a target. */
+  target?: Target;
+  onClose: () => void;
+}
+
+export function TargetFormSheet({ scope, athleteId, target, onClose }: TargetFormSheetProps) {
+  const account = useAccount();
+  const format = useDisplayFormat();
+  const athlete = useAthlete(athleteId);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(buildTargetFormSchema(format)),
+    defaultValues: {
+      metric: target?.metric ?? 'distance',
+      direction: target?.direction ?? 'min',
+      value: target
+        ? formatNumberInput(convertFromSi(target.metric, target.value, format), format.locale)
+        : '',
+    },
+  });
+  const metric = useWatch({ control, name: 'metric' });
+
+  function storeTarget(fields: Omit<TargetFields, 'athleteId'>): void {
+    saveTarget(account, scope, { ...fields, athleteId }, target?.id);
+    onClose();
+  }
+  const submitForm = () => void handleSubmit(storeTarget)();
+
+  function removeTarget({ id }: Target): void {
+    deleteTarget(account, scope, id);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={athlete ? `Target for ${athlete.name}` : 'Group target'}
+      control={control}
+      submitAction={{ label: 'Save target', onPress: submitForm }}
+      secondaryAction={
+        target && { label: 'Remove target', icon: 'trash-2', onPress: () => removeTarget(target) }
+      }
+      onClose={onClose}
+    >
+      <Controller
+        control={control}
+        name="metric"
+        render={({ field }) => <MetricBar value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="direction"
+        render={({ field }) => (
+          <ChoiceBar
+            choices={buildChoices(DIRECTION_LABELS)}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="value"
+        label="Value"
+        unit={getUnitSymbol(metric, format)}
+        keyboardType="decimal-pad"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+    </FormSheet>
+  );
+}
