@@ -1,0 +1,39 @@
+import { spawnSync } from 'node:child_process';
+
+import { TEST_PASSWORD } from '../fakes/fakeAuth';
+import { createEmulatorAccount, type EmulatorAccount } from '../seed/emulatorAccounts';
+import { SQUAD, SQUAD_UID_PREFIX } from '../seed/squad';
+import { ROOT_DIRECTORY } from './environment';
+
+const PORT = 8081;
+
+const ACCOUNTS: EmulatorAccount[] = [
+  { uid: SQUAD_UID_PREFIX, email: 'coach@example.com', squad: SQUAD },
+  { uid: 'empty', email: 'new@example.com', squad: [] },
+];
+
+/** Runs under the emulators. Arguments are passed to `expo start`. */
+async function serveApp(): Promise<void> {
+  await Promise.all(ACCOUNTS.map(createEmulatorAccount));
+
+  console.log(`\nLoadline preview: http://localhost:${PORT}`);
+  for (const { email, squad } of ACCOUNTS) {
+    console.log(
+      `  ${email} / ${TEST_PASSWORD}  (${squad.length > 0 ? 'a squad with past activities' : 'empty'})`,
+    );
+  }
+  console.log('Ctrl-C stops everything.\n');
+
+  const expoArguments = [
+    'start',
+    'dev',
+    '--dev-client',
+    `--port=${PORT}`,
+    ...process.argv.slice(2),
+  ];
+  process.exit(
+    spawnSync('expo', expoArguments, { cwd: ROOT_DIRECTORY, stdio: 'inherit' }).status ?? 0,
+  );
+}
+
+void serveApp();
