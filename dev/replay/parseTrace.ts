@@ -43,7 +43,7 @@ function buildCellError(rowNumber: number, column: ColumnName, problem: string):
 function readCsvRows(text: string): CsvRow[] {
   // Empty lines would mislead the delimiter detection, but they count towards row numbers.
   const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  const { data, errors } = Papa.parse<string[]>(text.replaceAll('\r\n', '\n'), { delimiter });
   const [error] = errors;
   if (error) throw new RangeError(`Row ${(error.row ?? 0) + 1}: ${error.message}`);
   return data

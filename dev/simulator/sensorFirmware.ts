@@ -49,7 +49,7 @@ export function createSensorFirmware(store: DeviceStateStore, options: SensorOpt
 
   function acceptConnection({ sendNotification }: PeripheralLink): GattServer {
     // The wearer kept moving while the sensor was disconnected.
-    const missedSecondCount = Math.round((Date.now() - (measuredAt ?? Date.now())) / 1000);
+    const missedSecondCount = Math.floor((Date.now() - (measuredAt ?? Date.now())) / 1000);
     for (let index = 0; index < missedSecondCount; index += 1) measureSecond();
     measuredAt = Date.now();
 

@@ -86,7 +86,7 @@ export function createDeviceManager(account: AccountData): DeviceManager {
   return {
     trackerAccess,
     startScan() {
-      // A screen can regain focus in the render that signs the account out.
+      // Screens unmount only after the account has been disposed.
       if (lifetime.signal.aborted) return () => {};
       void availability.requestAccess();
       return scan.joinScan();
