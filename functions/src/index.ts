@@ -13,7 +13,8 @@ export const validatePeriod = onDocumentWritten(
   async (event) => {
     // Deletions and the function's own writes trigger it too.
     const period = event.data?.after;
-    if (period?.get('syncState') === 'pending') await validateStoredPeriod(period.ref);
+    if (period?.get('syncState') !== 'pending') return;
+    await validateStoredPeriod(period.ref, period.get('index') as number);
   },
 );
 

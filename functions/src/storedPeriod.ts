@@ -30,17 +30,18 @@ function readValidatedFields(snapshot: DocumentSnapshot): ValidatedFields {
 
 /**
  * Sets a `pending` period to `synced` or `failed`. Events arrive at least once and in any order,
- * so it validates the current document and not the event's copy.
+ * so it validates the current document and not the event's copy. If the period no longer has
+ * `index`, the event of that later write validates it.
  */
-export function validateStoredPeriod(reference: DocumentReference): Promise<void> {
+export function validateStoredPeriod(reference: DocumentReference, index: number): Promise<void> {
   return reference.firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(reference);
-    if (snapshot.get('syncState') !== 'pending') return;
+    const { docs } = await transaction.get(reference.parent.where('index', '==', index));
+    const periods = docs.map(readValidatedFields);
+    const period = periods.find(({ id }) => id === reference.id);
+    if (period?.syncState !== 'pending') return;
 
-    const period = readValidatedFields(snapshot);
-    const siblings = await transaction.get(reference.parent.where('index', '==', period.index));
     transaction.update(reference, {
-      ...getValidationResult(period, siblings.docs.map(readValidatedFields)),
+      ...getValidationResult(period, periods),
       updatedAt: FieldValue.serverTimestamp(),
     });
   });

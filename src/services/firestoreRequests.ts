@@ -1,10 +1,13 @@
-import { FirebaseError } from 'firebase/app';
 import { waitForPendingWrites, type Firestore } from 'firebase/firestore';
 
 import type { CloudResult } from '../types/services/cloud';
 import type { Logger } from '../types/services/platform';
 
-const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
+/** `instanceof FirebaseError` is unreliable: a React Native bundle holds two copies of the class. */
+function isTransientError(error: unknown): boolean {
+  if (!(error instanceof Error && 'code' in error)) return false;
+  return error.code !== 'permission-denied' && error.code !== 'invalid-argument';
+}
 
 /** Runs SDK calls and reports their errors as results. */
 export function createFirestoreRequests(firestore: Firestore, logger: Logger) {
@@ -18,8 +21,7 @@ export function createFirestoreRequests(firestore: Firestore, logger: Logger) {
       return { ...(await callSdk()), ok: true };
     } catch (error) {
       logger.logError(`${description} failed`, error);
-      const isTransient = error instanceof FirebaseError && !REFUSAL_CODES.includes(error.code);
-      return { ok: false, code: isTransient ? 'unavailable' : 'refused' };
+      return { ok: false, code: isTransientError(error) ? 'unavailable' : 'refused' };
     }
   }
 

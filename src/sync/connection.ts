@@ -22,10 +22,11 @@ interface Observable {
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
+/** An expired timeout resets the connection. */
 export interface Connection {
   isAvailable: () => boolean;
   isClosed: () => boolean;
-  /** Limits concurrency, starts the timeout at dispatch, and resets the connection if it expires. */
+  /** Limits concurrency, and starts the timeout at dispatch. */
   sendRequest: <Payload extends object>(
     startRequest: () => Promise<CloudResult<Payload>>,
   ) => Promise<RequestResult<Payload>>;
@@ -38,7 +39,7 @@ export interface Connection {
   close: () => void;
 }
 
-const TIMEOUT = { ok: false, code: 'timeout' } as const;
+export const TIMEOUT = { ok: false, code: 'timeout' } as const;
 export const REFUSED = { ok: false, code: 'refused' } as const;
 export const INTERRUPTED = { ok: false, code: 'interrupted' } as const;
 
@@ -63,6 +64,7 @@ export function createConnection(cloud: CloudService, store: SyncStore): Connect
   }
 
   async function limitDuration<Value>(operation: Promise<Value>) {
+    const resetCountAtStart = resetCount;
     let unsubscribe: Unsubscribe | undefined;
     const interruption = new Promise<typeof INTERRUPTED>((resolve) => {
       unsubscribe = interruptions.subscribe(() => resolve(INTERRUPTED));
@@ -72,6 +74,8 @@ export function createConnection(cloud: CloudService, store: SyncStore): Connect
       fallback: () => TIMEOUT,
     });
     unsubscribe?.();
+    // Operations that waited on one dead connection share one reset.
+    if (result === TIMEOUT && resetCount === resetCountAtStart) reset();
     return result;
   }
 
@@ -82,11 +86,8 @@ export function createConnection(cloud: CloudService, store: SyncStore): Connect
     if (activeReset !== null && isAvailable()) await limitDuration(activeReset);
     if (!isAvailable()) return INTERRUPTED;
 
-    const resetCountAtDispatch = resetCount;
     const result = await limitDuration(startRequest());
     if (result.ok) return result;
-    // Requests that were sent over one dead connection share one reset.
-    if (result.code === 'timeout' && resetCount === resetCountAtDispatch) reset();
     return { ok: false, code: result.code === 'unavailable' ? 'timeout' : result.code };
   }
 

@@ -11,6 +11,9 @@ export function createLocalRecords(
   { stores, installationId }: AccountData,
   isClosed: () => boolean,
 ) {
+  // A reply can be older than a tombstone that has already removed the row with its revision.
+  const deletedActivityIds = new Set<string>();
+
   const findAthlete = (id: string) => stores.athletes.getState().athletesById[id];
   const findActivity = (id: string) => stores.activities.getState().activitiesById[id];
 
@@ -48,7 +51,11 @@ export function createLocalRecords(
   function mergeActivities(documents: CloudActivity[]): void {
     const activities: Activity[] = [];
     for (const remote of documents) {
-      const activity = mergeActivity(findActivity(remote.id), remote, installationId);
+      const local = findActivity(remote.id);
+      if (remote.deletedAt !== null) deletedActivityIds.add(remote.id);
+      if (!local && deletedActivityIds.has(remote.id)) continue;
+
+      const activity = mergeActivity(local, remote, installationId);
       if (activity) activities.push(activity);
       else removeActivity(remote.id);
     }

@@ -1,6 +1,7 @@
 import { getBackoffDelayMs } from '../lib/backoff';
 import { hasUnsentChanges, isActivityQueued } from '../lib/syncQueue';
 import type { SyncStore, SyncStoreState } from '../store/syncStore';
+import { TIMEOUT } from './connection';
 import { sendQueue, type RunResult, type RunScope } from './sendQueue';
 import type { SyncContext } from './syncContext';
 
@@ -61,7 +62,11 @@ export function createRunScheduler(context: SyncContext, store: SyncStore): RunS
   async function executeRun(scope: RunScope): Promise<RunResult[]> {
     if (scope === 'all') cancelRetry();
     listeners.attachListListeners();
-    const results = await sendQueue(context, scope);
+    const results = await sendQueue(context, scope).catch((error: unknown) => {
+      // A store subscriber can throw into the run. The queue is intact, so the run is repeated.
+      services.logger.logError(`Sync run with scope ${scope} failed`, error);
+      return [TIMEOUT];
+    });
     if (connection.isClosed()) return results;
 
     listeners.detachIdlePeriodListeners();

@@ -3,7 +3,7 @@ import { revisePeriod } from '../lib/periods';
 import { hasUnsentChanges, isActivityQueued } from '../lib/syncQueue';
 import type { CloudDocument } from '../types/cloudDocuments';
 import type { CloudCollection } from '../types/services/cloud';
-import { REFUSED } from './connection';
+import { REFUSED, TIMEOUT } from './connection';
 import { buildCloudActivity, buildCloudAthlete } from './outgoingDocuments';
 import { UNSAVED, type SendResult, type SyncContext } from './syncContext';
 
@@ -40,7 +40,7 @@ async function sendDocument<Document extends CloudDocument>(
     if (storedRevision < expectedRevision) markNeverUploaded();
     if (read.document) mergeDocuments([read.document]);
   }
-  return { ok: false, code: 'timeout' };
+  return TIMEOUT;
 }
 
 export function sendAthlete(context: SyncContext, athleteId: string): Promise<SendResult> {

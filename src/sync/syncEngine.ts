@@ -32,7 +32,7 @@ export function createSyncEngine(account: AccountData): SyncEngine {
   const listeners = createCloudListeners(account, records, () => scheduler.scheduleRetry());
   const context = { ...account, connection, listeners, records };
   const scheduler = createRunScheduler(context, store);
-  let hasNetworkEvent = false;
+  let networkReportCount = 0;
 
   function updateAvailability(changes: Partial<SyncStoreState>): void {
     store.setState(changes);
@@ -48,9 +48,26 @@ export function createSyncEngine(account: AccountData): SyncEngine {
 
   function handleNetworkChange(isOnline: boolean): void {
     const wasOnline = store.getState().isOnline;
-    hasNetworkEvent = true;
+    networkReportCount += 1;
     updateAvailability({ isOnline });
     if (isOnline && !wasOnline) reconnectAndSync();
+  }
+
+  async function readNetworkState(): Promise<void> {
+    const reportCountAtStart = networkReportCount;
+    try {
+      const isOnline = await network.getIsOnline();
+      const isCurrent = networkReportCount === reportCountAtStart && !connection.isClosed();
+      if (isCurrent) handleNetworkChange(isOnline);
+    } catch (error) {
+      logger.logError('Reading the network state failed', error);
+    }
+  }
+
+  function handleForeground(): void {
+    reconnectAndSync();
+    // A suspended app misses network events.
+    void readNetworkState();
   }
 
   function handleUserChange(userId: string | null): void {
@@ -83,16 +100,11 @@ export function createSyncEngine(account: AccountData): SyncEngine {
     return (await scheduler.requestRun('all')) ? 'synced' : classifyFailure();
   }
 
-  network.getIsOnline().then(
-    (isOnline) => {
-      if (!hasNetworkEvent && !connection.isClosed()) updateAvailability({ isOnline });
-    },
-    (error: unknown) => logger.logError('Reading the network state failed', error),
-  );
+  void readNetworkState();
   const subscriptions = [
     network.onChange(handleNetworkChange),
     auth.onUserChange(handleUserChange),
-    appLifecycle.onForeground(reconnectAndSync),
+    appLifecycle.onForeground(handleForeground),
     subscribeToQueueChanges(account, {
       onQueued: (scope) => void scheduler.requestRun(scope),
       onSettled: clearFailure,
