@@ -1,5 +1,6 @@
 import { decodeRecordingFile } from '../bluetooth/recordingFile';
 import { findCompleteDownload, listLiveActivities } from '../lib/activities';
+import { findContiguousEnd } from '../lib/sampleSeries';
 import { isRecordingStarted } from '../lib/segments';
 import { getSampleFilePath } from '../storage/paths';
 import { readSampleFile } from '../storage/sampleFile';
@@ -21,18 +22,29 @@ export async function openAccountSamples(
     return stores.activities.getState().activitiesById[activityId];
   }
 
+  async function readDownloadedSamples({
+    id,
+    activityId,
+    startedAt,
+  }: StartedRecording): Promise<LiveSample[]> {
+    const activity = findActivity(activityId);
+    const download = activity && findCompleteDownload(activity, id);
+    return download ? decodeRecordingFile(await files.readBytes(download.path), startedAt) : [];
+  }
+
+  /** Live samples are decoded only from the first second that the download lacks. */
   async function readSamples(recording: StartedRecording): Promise<LiveSample[]> {
+    const { id, startedAt } = recording;
+    const unsavedSamples = writer.listUnsavedSamples(id);
+    const downloadedSamples = await readDownloadedSamples(recording);
+    const coveredUntilTs = findContiguousEnd(downloadedSamples, startedAt);
     const liveSamples = await readSampleFile(
       files,
       getSampleFilePath(user.id, recording),
-      recording.startedAt,
+      startedAt,
+      coveredUntilTs,
     );
-    const activity = findActivity(recording.activityId);
-    const download = activity && findCompleteDownload(activity, recording.id);
-    if (!download) return liveSamples;
-    return decodeRecordingFile(await files.readBytes(download.path), recording.startedAt).concat(
-      liveSamples,
-    );
+    return downloadedSamples.concat(liveSamples, unsavedSamples);
   }
 
   const writer = createSampleWriter({

@@ -30,11 +30,25 @@ export function findPeaks(samples: LiveSample[], initialPeaks?: Peaks): Peaks {
   return { maxSpeedMs, maxHrBpm };
 }
 
-/** Sorts by `ts`. Of samples with the same `ts`, keeps the first. */
-export function buildSeries(unorderedSamples: LiveSample[]): SampleSeries {
-  const samples = [...unorderedSamples]
-    .sort((first, second) => first.ts - second.ts)
-    .filter((sample, index, sorted) => index === 0 || sample.ts !== sorted[index - 1]?.ts);
+/** The `ts` up to which `samples` has one sample for every second after `startedAt`. */
+export function findContiguousEnd(samples: LiveSample[], startedAt: number): number {
+  let endTs = startedAt;
+  for (const { ts } of samples) {
+    if (ts - endTs > 1000) break;
+    endTs = ts;
+  }
+  return endTs;
+}
+
+function isLaterThanPrevious(sample: LiveSample, index: number, samples: LiveSample[]): boolean {
+  return index === 0 || sample.ts > (samples[index - 1]?.ts ?? 0);
+}
+
+/** Sorts by `ts` and removes duplicates. Takes ownership of the array. */
+export function buildSeries(storedSamples: LiveSample[]): SampleSeries {
+  const samples = storedSamples.every(isLaterThanPrevious)
+    ? storedSamples
+    : storedSamples.sort((first, second) => first.ts - second.ts).filter(isLaterThanPrevious);
   return { samples, peaks: findPeaks(samples) };
 }
 

@@ -23,18 +23,24 @@ export function createRowStorage(
   { keyValueStore, logger, clock }: Pick<Services, 'keyValueStore' | 'logger' | 'clock'>,
   { onWriteResult, onUnreadableRow }: StorageListeners,
 ): RowStorage {
-  const { enqueueWrite, flushWrites } = createWriteQueue({ keyValueStore, logger, onWriteResult });
+  const { enqueueWrite, flushWrites, pendingValues } = createWriteQueue({
+    keyValueStore,
+    logger,
+    onWriteResult,
+  });
   const unreadableValues = new Map<string, string>();
 
   async function listKeys(name: string): Promise<string[]> {
-    const keys = await keyValueStore.getAllKeys();
-    return keys.filter((key) => key.startsWith(`${name}/`));
+    const keys = new Set([...pendingValues.keys(), ...(await keyValueStore.getAllKeys())]);
+    return [...keys].filter((key) => key.startsWith(`${name}/`));
   }
 
   async function readRows<Row>(name: string, format: RowFormat<Row>): Promise<Record<string, Row>> {
     const keys = (await listKeys(name)).filter((key) => !key.includes(BACKUP_KEY_MARKER));
     const rows: Record<string, Row> = {};
-    for (const [key, json] of await keyValueStore.multiGet(keys)) {
+    for (const [key, storedJson] of await keyValueStore.multiGet(keys)) {
+      const pendingJson = pendingValues.get(key);
+      const json = pendingJson === undefined ? storedJson : pendingJson;
       if (json === null) continue;
       try {
         rows[key.slice(name.length + 1)] = decodeRow(json, format);
@@ -58,7 +64,6 @@ export function createRowStorage(
   }
 
   async function removeRows(name: string): Promise<void> {
-    await flushWrites();
     for (const key of await listKeys(name)) enqueueWrite(key, null);
     await flushWrites();
   }

@@ -43,18 +43,21 @@ export function appendToSampleFile(
   files.writeBytes(path, fileSize - (fileSize % RECORD_LENGTH), bytes);
 }
 
-/** Ignores a truncated last record. */
+/** Returns the samples later than `afterTs`. Ignores a truncated last record. */
 export async function readSampleFile(
   files: FileStore,
   path: string,
   startedAt: number,
+  afterTs = -Infinity,
 ): Promise<LiveSample[]> {
   const bytes = await files.readBytes(path);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const samples: LiveSample[] = [];
   for (let offset = 0; offset + RECORD_LENGTH <= bytes.length; offset += RECORD_LENGTH) {
+    const ts = startedAt + view.getInt32(offset, true) * 1000;
+    if (ts <= afterTs) continue;
     samples.push({
-      ts: startedAt + view.getInt32(offset, true) * 1000,
+      ts,
       speedMs: readField(view, offset + 20, 100),
       peakSpeedMs: readField(view, offset + 24, 100),
       hrBpm: readField(view, offset + 28, 1),

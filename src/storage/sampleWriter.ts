@@ -55,10 +55,14 @@ export function createSampleWriter({
     backlog.set(recording.id, entry);
   }
 
+  function listUnsavedSamples(recordingId: number): LiveSample[] {
+    return [...(backlog.get(recordingId)?.samples ?? [])];
+  }
+
   function dispose(): void {
     flushBacklog();
     clearInterval(retryTimer);
   }
 
-  return { writeSample, dispose };
+  return { writeSample, listUnsavedSamples, dispose };
 }

@@ -7,6 +7,8 @@ export const WRITE_RETRY_DELAY_MS = 5_000;
 export interface WriteQueue {
   /** A null `value` removes the key. Writes made in one tick are committed in one batch. */
   enqueueWrite: (key: string, value: string | null) => void;
+  /** The writes that are not yet stored. */
+  pendingValues: ReadonlyMap<string, string | null>;
   /** Resolves true once every earlier write is stored, or false if storing failed. */
   flushWrites: () => Promise<boolean>;
 }
@@ -65,5 +67,6 @@ export function createWriteQueue({
       void flushWrites();
     },
     flushWrites,
+    pendingValues,
   };
 }

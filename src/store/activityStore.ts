@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
@@ -36,7 +37,8 @@ export function createActivityStore(rowStorage: RowStorage, ownerId: string) {
       }),
       buildPersistOptions<ActivityStoreState, Activity>(rowStorage, {
         name: `${getAccountPath(ownerId)}/activities`,
-        format: { version: 1, schema: activitySchema },
+        // Validating the activities is the largest cost of start-up.
+        format: { version: 1, schema: z.compile(activitySchema) },
         selectRows: (state) => state.activitiesById,
         restoreState: (activitiesById) => ({ activitiesById }),
       }),

@@ -1,12 +1,13 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
 
 import { TEST_USER } from '../../dev/fakes/fakeAuth';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { createRuntime, openAccount, startRuntime } from '../../src/actions/runtime';
 import { AppProviders } from '../../src/components/shell/AppProviders';
+import { recordActivity, setSpeeds, startSquadActivity } from './squad';
 
 /** Saturday 9 January 2027, 10:00 in the test time zone. */
-export const START_TIME = new Date(2027, 0, 9, 10).getTime();
+const START_TIME = new Date(2027, 0, 9, 10).getTime();
 
 const runtimes = [];
 
@@ -49,8 +50,29 @@ export async function renderApp({
   return { account, runtime, services, view };
 }
 
+export function renderLiveActivity({ memberCount = 2, speeds = {}, targets = [] } = {}) {
+  return renderApp({
+    arrange(account) {
+      setSpeeds(account, speeds);
+      return `/activity/${startSquadActivity(account, memberCount, { targets })}`;
+    },
+  });
+}
+
+export function renderSummary(draft = {}) {
+  return renderApp({
+    arrange: async (account) => `/activity/${await recordActivity(account, draft)}`,
+  });
+}
+
+/** Queries inside the card or row that contains `name`. */
+export function getCard(name) {
+  return within(screen.getByRole('button', { name }));
+}
+
+/** Presses the top-most match: a dialog comes after the screen under it. */
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await advanceTime(0);
 }
 
@@ -61,4 +83,10 @@ export function pressButton(name) {
 export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
+}
+
+/** Resolves with the path of the file in the share sheet. */
+export async function waitForSharedPath({ effects }) {
+  await waitFor(() => expect(effects.sharedPaths).toHaveLength(1));
+  return effects.sharedPaths[0];
 }
