@@ -13,7 +13,7 @@ export interface EmulatorAccount {
 }
 
 /** The Admin SDK, always pointed at the local emulators. */
-function getAdminApp() {
+export function getAdminApp() {
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${EMULATOR_HOST}:${EMULATOR_PORTS.auth}`;
   process.env.FIRESTORE_EMULATOR_HOST = `${EMULATOR_HOST}:${EMULATOR_PORTS.firestore}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
@@ -34,18 +34,16 @@ export async function createEmulatorAccount({ uid, email, squad }: EmulatorAccou
 
   const now = Timestamp.now();
   for (const { id, name, jerseyNumber, position } of squad) {
-    await getAdminFirestore()
-      .doc(`users/${uid}/athletes/${id}`)
-      .set({
-        id,
-        ownerId: uid,
-        name,
-        jerseyNumber,
-        position,
-        createdAt: now,
-        updatedAt: now,
-        revision: 1,
-        deletedAt: null,
-      });
+    await getAdminFirestore().doc(`users/${uid}/athletes/${id}`).set({
+      id,
+      ownerId: uid,
+      name,
+      jerseyNumber,
+      position,
+      createdAt: now,
+      updatedAt: now,
+      revision: 1,
+      deletedAt: null,
+    });
   }
 }

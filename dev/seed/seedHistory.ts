@@ -26,18 +26,16 @@ async function seedHistory(services: SeedServices, ownerId: string): Promise<voi
 
   const { installationId } = sessionStore.getState().session;
   const lastSeenAt = services.clock.getTime();
-  stores.devices
-    .getState()
-    .saveDevices(
-      SQUAD.map(({ id, serial }) =>
-        buildDevice({
-          serial,
-          mappedAthleteId: id,
-          lastSeenAt,
-          batteryPct: services.bluetooth.getDevice(serial).getState().batteryPct,
-        }),
-      ),
-    );
+  stores.devices.getState().saveDevices(
+    SQUAD.map(({ id, serial }) =>
+      buildDevice({
+        serial,
+        mappedAthleteId: id,
+        lastSeenAt,
+        batteryPct: services.bluetooth.getDevice(serial).getState().batteryPct,
+      }),
+    ),
+  );
   stores.activities
     .getState()
     .saveActivities(

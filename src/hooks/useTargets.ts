@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { isOriginalActivity } from '../lib/activities';
 import type { Target, TargetScope } from '../types/target';
 import { useAccount } from './useAccount';
 import { useActivity } from './useActivities';
@@ -17,7 +18,7 @@ export function useTargets(
   if (scope.kind === 'default') return { ownerName: 'For new activities', targets: defaultTargets };
   if (scope.kind === 'draft')
     return { ownerName: draft.name.trim() || 'New activity', targets: draft.targets };
-  return activity?.installationId === installationId
+  return activity && isOriginalActivity(activity, installationId)
     ? { ownerName: activity.name, targets: activity.targets }
     : undefined;
 }

@@ -29,6 +29,14 @@ export function formatNumberInput(value: number, locale: string): string {
   return usesDecimalComma(locale) ? text.replace('.', ',') : text;
 }
 
+/** Converts the full-width and Arabic-Indic digits of some keyboards to ASCII. */
+export function normalizeDigits(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('\u066b', '.');
+}
+
 /**
  * Accepts a decimal point or a decimal comma in any locale. The locale's group separator followed
  * by groups of three digits is read as grouping: "3,000" is 3000 in English and 3 in German.
@@ -37,7 +45,10 @@ export function parseNumberInput(
   text: string,
   locale: string,
 ): Result<'missing' | 'not-a-number', { value: number }> {
-  const compactText = text.replace(/[\s'’]/g, '').replace(/^[−–]/, '-');
+  const compactText = normalizeDigits(text)
+    .trim()
+    .replace(/[\s'’](?=\d{3}(\D|$))/g, '')
+    .replace(/^[−–]/, '-');
   if (compactText === '') return { ok: false, code: 'missing' };
 
   const [groupSeparator, groupedPattern] = usesDecimalComma(locale)

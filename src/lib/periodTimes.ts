@@ -1,5 +1,6 @@
 import type { Activity } from '../types/activity';
 import type { Period } from '../types/period';
+import { normalizeDigits } from './numbers';
 import { listVisiblePeriods, MIN_PERIOD_DURATION_MS } from './periods';
 
 export interface PeriodTimes {
@@ -29,7 +30,9 @@ export function findPeriodTimesError(
 
 /** Parses "12" (minutes), "12:30" or "1:12:30" to milliseconds. Null for any other text. */
 export function parseElapsedTime(text: string): number | null {
-  const compactText = text.trim().replace(/\s*:\s*/g, ':');
+  const compactText = normalizeDigits(text)
+    .trim()
+    .replace(/\s*:\s*/g, ':');
   if (!/^\d{1,4}(:[0-5]?\d){0,2}$/.test(compactText)) return null;
 
   const parts = compactText.split(':').map(Number);

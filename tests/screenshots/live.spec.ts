@@ -8,7 +8,7 @@ import {
   startPeriod,
   toggleSimulator,
 } from '../support/browserApp';
-import { defineScenario, LONG_ACTIVITY_NAME, LONG_NAME_SQUAD } from './scenario';
+import { defineScenario, LONG_ACTIVITY_NAME, LONG_NAME_SQUAD, setBluetoothState } from './scenario';
 
 /** Runs the page's timers for `durationS` of simulated time. */
 async function advanceTime(page, durationS) {
@@ -45,7 +45,10 @@ defineScenario('group activity', async (page, captureScreen) => {
   await captureScreen('new-activity', '92% battery');
   await pressButton(page, 'Start');
   await startPeriod(page, 1);
+  // With Bluetooth off, half an hour passes without rendering its packets.
+  await setBluetoothState(page, 'Off');
   await page.clock.fastForward('30:00');
+  await setBluetoothState(page, 'On');
   await advanceTime(page, 3);
   await pressButton(page, 'End Period');
   await startPeriod(page, 2);

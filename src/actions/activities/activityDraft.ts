@@ -1,5 +1,6 @@
 import {
   findActivityWithDevice,
+  isOriginalActivity,
   listVisibleActivities,
   MAX_DEVICE_COUNT,
 } from '../../lib/activities';
@@ -36,7 +37,7 @@ function listRepeatSerials(account: AccountData, activity: Activity): string[] {
 export function prepareNewDraft(account: AccountData): void {
   const { services, stores, installationId } = account;
   const lastActivity = listVisibleActivities(stores.activities.getState().activitiesById).find(
-    (activity) => activity.installationId === installationId,
+    (activity) => isOriginalActivity(activity, installationId),
   );
   const type = lastActivity?.type ?? 'training';
   stores.draft.getState().updateDraft({

@@ -6,20 +6,18 @@ import type { AccountData } from '../../store/accountData';
 export function addAthlete({ services, stores, user }: AccountData, fields: AthleteFields): string {
   const id = services.ids.createUuid();
   const now = services.clock.getTime();
-  stores.athletes
-    .getState()
-    .saveAthletes([
-      {
-        ...fields,
-        id,
-        ownerId: user.id,
-        createdAt: now,
-        updatedAt: now,
-        deletedAt: null,
-        revision: 0,
-        changedFields: [],
-      },
-    ]);
+  stores.athletes.getState().saveAthletes([
+    {
+      ...fields,
+      id,
+      ownerId: user.id,
+      createdAt: now,
+      updatedAt: now,
+      deletedAt: null,
+      revision: 0,
+      changedFields: [],
+    },
+  ]);
   return id;
 }
 

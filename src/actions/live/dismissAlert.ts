@@ -6,10 +6,8 @@ export function dismissAlert(
   activityId: string,
   dismissal: AlertDismissal,
 ): void {
-  stores.activities
-    .getState()
-    .updateActivity(activityId, (activity) => ({
-      ...activity,
-      alertDismissals: [...activity.alertDismissals, dismissal],
-    }));
+  stores.activities.getState().updateActivity(activityId, (activity) => ({
+    ...activity,
+    alertDismissals: [...activity.alertDismissals, dismissal],
+  }));
 }

@@ -1,3 +1,4 @@
+import { isOriginalActivity } from '../../lib/activities';
 import { revisePeriod } from '../../lib/periods';
 import {
   findPeriodTimesError,
@@ -23,7 +24,7 @@ function changePeriod(
 ): void {
   account.stores.activities.getState().updateActivity(activityId, (activity) => {
     const isEditable =
-      activity.installationId === account.installationId &&
+      isOriginalActivity(activity, account.installationId) &&
       activity.periods.some((period) => period.id === id && period.deletedAt === null);
     return isEditable
       ? { ...activity, periods: revisePeriod(activity.periods, id, changes) }

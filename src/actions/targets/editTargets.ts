@@ -15,12 +15,10 @@ function updateTargets(
     const { draft, updateDraft } = stores.draft.getState();
     updateDraft({ targets: applyUpdate(draft.targets) });
   } else {
-    stores.activities
-      .getState()
-      .updateActivity(scope.activityId, (activity) => ({
-        ...activity,
-        targets: applyUpdate(activity.targets),
-      }));
+    stores.activities.getState().updateActivity(scope.activityId, (activity) => ({
+      ...activity,
+      targets: applyUpdate(activity.targets),
+    }));
   }
 }
 

@@ -1,18 +1,11 @@
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
+import { deleteApp } from 'firebase-admin/app';
 
-import { EMULATOR_HOST, EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '../../../dev/emulatorConfig';
+import { getAdminApp, getAdminFirestore } from '../../../dev/seed/emulatorAccounts';
 
-// Set here too, so that the Admin SDK contacts only the emulators however Jest was started.
-process.env.FIRESTORE_EMULATOR_HOST = `${EMULATOR_HOST}:${EMULATOR_PORTS.firestore}`;
-process.env.FIREBASE_AUTH_EMULATOR_HOST = `${EMULATOR_HOST}:${EMULATOR_PORTS.auth}`;
-process.env.METADATA_SERVER_DETECTION = 'none';
-
-const app = initializeApp({ projectId: EMULATOR_PROJECT_ID });
-afterAll(() => deleteApp(app));
+afterAll(() => deleteApp(getAdminApp()));
 
 /** Bypasses the rules. */
-export const adminFirestore = getFirestore(app);
+export const adminFirestore = getAdminFirestore();
 
 export async function readDocument(path) {
   return (await adminFirestore.doc(path).get()).data();
