@@ -47,5 +47,10 @@ export function DownloadList({ activity }: { activity: Activity }) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.xs, paddingTop: SPACING.lg },
+  card: {
+    marginHorizontal: SPACING.gutter,
+    marginBottom: SPACING.xs,
+    paddingTop: SPACING.lg,
+    gap: SPACING.xs,
+  },
 });

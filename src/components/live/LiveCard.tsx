@@ -13,22 +13,26 @@ import { TARGET_STATUS_STYLES } from '../targets/targetText';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { layoutStyles, Row } from '../ui/Layout';
+import { Column, layoutStyles, Row } from '../ui/Layout';
 import { CardDetail } from './CardDetail';
 import { getCardStatus } from './cardStatus';
 import { getMetricReading, type LiveViewProps } from './metricReading';
 
+/** A `tall` card has its trend under the value, and room for both its status and its target bar. */
+export type CardShape = 'compact' | 'wide' | 'tall';
+
 interface LiveCardProps extends LiveViewProps {
-  /** A compact card has its trend beside the value, and its status in place of the target bar. */
-  isCompact: boolean;
+  shape: CardShape;
   onLongPress: () => void;
 }
 
-export function LiveCard({ isCompact, onLongPress, ...view }: LiveCardProps) {
+export function LiveCard({ shape, onLongPress, ...view }: LiveCardProps) {
   const { activity, participant, metric } = view;
   const data = useParticipantData(activity, participant);
   const { value, total, progress, cardVariant } = getMetricReading(view, data);
   const status = getCardStatus(data, metric);
+  const isCompact = shape === 'compact';
+  const isTall = shape === 'tall';
   const isReceiving = data.signalState === 'receiving';
   const batteryPct = data.link?.batteryPct ?? null;
   const trend = (
@@ -39,7 +43,7 @@ export function LiveCard({ isCompact, onLongPress, ...view }: LiveCardProps) {
           : []
       }
       color={TARGET_STATUS_STYLES[progress?.status ?? 'inProgress'].color}
-      style={isCompact ? styles.compactTrend : styles.trend}
+      style={trendStyles[shape]}
     />
   );
 
@@ -65,32 +69,40 @@ export function LiveCard({ isCompact, onLongPress, ...view }: LiveCardProps) {
         </AppText>
         {isBatteryLow(batteryPct) && <BatteryFact batteryPct={batteryPct} />}
       </Row>
-      <Row gap="xs" style={layoutStyles.spaceBetween}>
+      <Row gap="xs" style={styles.valueRow}>
         <QuantityFigure
           quantity={metric}
           value={value}
           variant={isCompact ? 'figureLarge' : 'figureExtraLarge'}
           color={isReceiving ? 'text' : 'muted'}
         />
-        {isCompact && trend}
+        {!isTall && trend}
       </Row>
-      {!isCompact && trend}
-      {status && (
-        <Row>
-          <Badge {...status} />
-        </Row>
-      )}
-      {progress && !(status && isCompact) && <TargetBar progress={progress} />}
-      {!progress && !status && (
-        <CardDetail metric={metric} total={total} latestSample={data.latestSample} />
-      )}
+      {isTall && trend}
+      <Column gap="sm" style={styles.footer}>
+        {status && (
+          <Row>
+            <Badge {...status} />
+          </Row>
+        )}
+        {progress && (isTall || !status) && <TargetBar progress={progress} />}
+        {!progress && !status && (
+          <CardDetail metric={metric} total={total} latestSample={data.latestSample} />
+        )}
+      </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs },
-  compactCard: { gap: 0, paddingVertical: SPACING.sm },
-  trend: { flexGrow: 1, minHeight: 24, marginBottom: SPACING.xs },
-  compactTrend: { flexGrow: 1, maxWidth: 64, height: 28 },
+  card: { flexGrow: 1, justifyContent: 'space-between' },
+  compactCard: { justifyContent: 'space-evenly', paddingVertical: SPACING.xs },
+  valueRow: { justifyContent: 'space-between', marginVertical: -2 },
+  footer: { minHeight: 24, justifyContent: 'center' },
+});
+
+const trendStyles = StyleSheet.create({
+  compact: { flexGrow: 1, maxWidth: 64, height: 28 },
+  wide: { width: '45%', height: 48 },
+  tall: { flexGrow: 1, minHeight: 20, maxHeight: 64, marginVertical: SPACING.xs },
 });

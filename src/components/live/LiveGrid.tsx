@@ -3,12 +3,17 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { SPACING } from '../../theme/dimensions';
 import type { Assignment, Participant } from '../../types/assignment';
-import { LiveCard } from './LiveCard';
+import { LiveCard, type CardShape } from './LiveCard';
 import type { LiveViewProps } from './metricReading';
 
 interface LiveGridProps extends Omit<LiveViewProps, 'participant'> {
   participants: Participant[];
   onOpenMenu: (assignment: Assignment) => void;
+}
+
+function getCardShape(cardCount: number): CardShape {
+  if (cardCount > 4) return 'compact';
+  return cardCount === 3 ? 'wide' : 'tall';
 }
 
 export function LiveGrid({ participants, onOpenMenu, ...view }: LiveGridProps) {
@@ -24,7 +29,7 @@ export function LiveGrid({ participants, onOpenMenu, ...view }: LiveGridProps) {
           <LiveCard
             {...view}
             participant={participant}
-            isCompact={participants.length > 4 || participants.length === 3}
+            shape={getCardShape(participants.length)}
             onLongPress={() => onOpenMenu(participant.lastAssignment)}
           />
         </Animated.View>

@@ -90,7 +90,7 @@ export function SoloCard({ view, data, onLongPress }: SoloCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-  figures: { alignItems: 'flex-end', justifyContent: 'space-between', marginVertical: -SPACING.xs },
+  card: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  figures: { alignItems: 'flex-end', justifyContent: 'space-between', marginTop: -SPACING.md },
   peak: { alignItems: 'flex-end', paddingBottom: SPACING.sm },
 });

@@ -67,5 +67,5 @@ export function SoloView({ onSelectMetric, onOpenMenu, ...view }: SoloViewProps)
 const styles = StyleSheet.create({
   view: { flexGrow: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.sm },
+  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.sm - 2 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAthlete } from '../../hooks/useAthletes';
 import { SPACING } from '../../theme/dimensions';
@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Column, layoutStyles, Row } from '../ui/Layout';
 import { JerseyTile } from '../ui/Tile';
 
-const DEVICE_COLUMN_WIDTH = 128;
+const DEVICE_COLUMN_WIDTH = 122;
 const LINK_ICON_SIZE = 18;
 
 export function MappingColumnLabels() {
@@ -34,16 +34,21 @@ interface MappingRowProps {
 
 export function MappingRow({ device, onChooseAthlete }: MappingRowProps) {
   const athlete = useAthlete(device.mappedAthleteId);
+  const isTracker = device.kind === 'tracker';
   return (
     <Row gap="xs" style={styles.row}>
       <Card style={[styles.cell, styles.deviceCell]}>
-        <Column style={layoutStyles.fill}>
-          <AppText variant={device.kind === 'tracker' ? 'section' : 'bodyStrong'} numberOfLines={2}>
-            {device.name}
-          </AppText>
-          <BatteryFact batteryPct={device.batteryPct} />
-        </Column>
-        <BuzzButton device={device} variant="plain" />
+        <AppText
+          variant={isTracker ? 'section' : 'bodyStrong'}
+          numberOfLines={isTracker ? 1 : 2}
+          adjustsFontSizeToFit={isTracker}
+        >
+          {device.name}
+        </AppText>
+        <BatteryFact batteryPct={device.batteryPct} />
+        <View style={styles.buzz}>
+          <BuzzButton device={device} variant="plain" />
+        </View>
       </Card>
       <Icon
         name={athlete ? 'link-2' : 'more-horizontal'}
@@ -82,13 +87,14 @@ const styles = StyleSheet.create({
   labels: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   deviceLabel: { width: DEVICE_COLUMN_WIDTH + LINK_ICON_SIZE + SPACING.xs },
   row: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
-  cell: {
-    alignSelf: 'stretch',
-    minHeight: 66,
+  cell: { alignSelf: 'stretch', minHeight: 66, paddingVertical: SPACING.sm },
+  deviceCell: { width: DEVICE_COLUMN_WIDTH, justifyContent: 'center' },
+  buzz: { position: 'absolute', right: 0, bottom: 0 },
+  athleteCell: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACING.sm,
+    gap: SPACING.sm,
+    paddingRight: SPACING.sm,
   },
-  deviceCell: { width: DEVICE_COLUMN_WIDTH, paddingRight: 0 },
-  athleteCell: { flex: 1, gap: SPACING.sm, paddingRight: SPACING.sm },
 });

@@ -15,7 +15,7 @@ import { AppText } from '../ui/AppText';
 import { layoutStyles, Row } from '../ui/Layout';
 import { useLayoutSize } from '../ui/useLayoutSize';
 
-const MIN_PLOT_HEIGHT = 104;
+const MIN_PLOT_HEIGHT = 88;
 /** The space that the library adds above and below the plot. */
 const PLOT_MARGIN = 20;
 const AXIS_CHARACTER_WIDTH = 8;
@@ -100,7 +100,7 @@ export function MetricChart({ metric, values, target, timeLabels }: MetricChartP
           />
         </View>
       </View>
-      <Row style={[layoutStyles.spaceBetween, { marginLeft: axisWidth }]}>
+      <Row style={[layoutStyles.spaceBetween, { marginLeft: axisWidth, marginTop: -SPACING.sm }]}>
         {timeLabels.map((label, index) => (
           <AppText key={index} variant="caption" color="muted">
             {label}

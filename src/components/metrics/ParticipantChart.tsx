@@ -1,5 +1,6 @@
 import { useActivityTime } from '../../hooks/useActivityTime';
 import { buildChartValues } from '../../lib/chartSeries';
+import { findLatestSample } from '../../lib/segments';
 import { formatDuration } from '../../lib/timeText';
 import type { Activity } from '../../types/activity';
 import type { Metric } from '../../types/metric';
@@ -26,7 +27,10 @@ export function ParticipantChart({
   window,
 }: ParticipantChartProps) {
   const activityTime = useActivityTime(activity);
-  const endAt = window?.endAt ?? activityTime;
+  const endAt =
+    window?.endAt ??
+    activity.endedAt ??
+    Math.max(activityTime, findLatestSample(segments)?.ts ?? 0);
   const startAt = Math.min(window?.startAt ?? endAt - RECENT_DURATION_MS, endAt);
   const timeLabels = window
     ? [startAt, (startAt + endAt) / 2, endAt].map((time) =>

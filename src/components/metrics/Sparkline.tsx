@@ -8,7 +8,7 @@ import { useLayoutSize } from '../ui/useLayoutSize';
 
 const STROKE_WIDTH = 2;
 
-/** Joins neighbouring values with horizontal-tangent curves, which never overshoot. */
+/** A smooth curve through the midpoints of neighbouring values, broken at each gap. */
 function buildPath(values: ChartValues, width: number, height: number): string {
   const measuredValues = values.filter((value) => value !== null);
   const minimum = Math.min(...measuredValues);
@@ -24,9 +24,11 @@ function buildPath(values: ChartValues, width: number, height: number): string {
     .map((value, index) => {
       if (value === null) return '';
       const x = STROKE_WIDTH + index * stepX;
-      const previousValue = values[index - 1] ?? null;
-      if (previousValue === null) return `M${x} ${getY(value)}`;
-      return `C${x - stepX / 2} ${getY(previousValue)} ${x - stepX / 2} ${getY(value)} ${x} ${getY(value)}`;
+      const y = getY(value);
+      const nextValue = values[index + 1] ?? null;
+      if ((values[index - 1] ?? null) === null) return `M${x} ${y}`;
+      if (nextValue === null) return `L${x} ${y}`;
+      return `Q${x} ${y} ${x + stepX / 2} ${(y + getY(nextValue)) / 2}`;
     })
     .join('');
 }

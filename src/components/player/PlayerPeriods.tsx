@@ -1,5 +1,5 @@
 import { useActivityTime } from '../../hooks/useActivityTime';
-import { findOpenPeriod, listVisiblePeriods } from '../../lib/periods';
+import { findOpenPeriod, getDefaultPeriodName, listVisiblePeriods } from '../../lib/periods';
 import { computeTotals } from '../../lib/totals';
 import { TotalsTable } from '../metrics/TotalsTable';
 import { Hint } from '../ui/Hint';
@@ -14,7 +14,10 @@ export function PlayerPeriods({ activity, data, onSelect }: PlayerPeriodsProps) 
   const activityTime = useActivityTime(activity, findOpenPeriod(activity.periods)?.startAt);
   const rows = listVisiblePeriods(activity.periods).map((period) => ({
     key: period.id,
-    name: `${period.index}  ${period.name}`,
+    name:
+      period.name === getDefaultPeriodName(period.index)
+        ? period.name
+        : `${period.index} ${period.name}`,
     durationMs: (period.endAt ?? activityTime) - period.startAt,
     totals: computeTotals(data.segments, period),
     onPress: () => onSelect(period.id),

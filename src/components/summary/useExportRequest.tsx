@@ -1,19 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { exportActivity, shareSummary } from '../../actions/export/exportActivity';
+import type { ExportResult } from '../../actions/export/exportActivity';
 import type { ExportErrorCode } from '../../actions/export/exportError';
-import { useAccount } from '../../hooks/useAccount';
 import { hasPendingDownload } from '../../lib/activities';
 import type { Activity } from '../../types/activity';
 import { Dialog } from '../ui/Dialog';
-import { Row } from '../ui/Layout';
-import { ProgressBar } from '../ui/ProgressBar';
-
-type ExportKind = 'archive' | 'summary';
+import { ExportProgress, type ExportKind } from './ExportProgress';
 
 type ExportState =
-  | { step: 'confirm'; kind: ExportKind }
-  | { step: 'running'; controller: AbortController }
+  | { step: 'confirm' | 'running'; kind: ExportKind }
   | { step: 'failed'; kind: ExportKind; code: Exclude<ExportErrorCode, 'cancelled'> };
 
 const ERROR_MESSAGES: Record<Exclude<ExportErrorCode, 'cancelled'>, string> = {
@@ -28,34 +23,17 @@ const ERROR_MESSAGES: Record<Exclude<ExportErrorCode, 'cancelled'>, string> = {
 
 /** Runs an export, and renders its confirmation, progress or error dialog. */
 export function useExportRequest(activity: Activity, onDownload: () => void) {
-  const account = useAccount();
   const [state, setState] = useState<ExportState | null>(null);
-  const [progress, setProgress] = useState(0);
   const closeDialog = () => setState(null);
-
-  // Closing the progress dialog, or leaving the screen, cancels the export.
-  useEffect(
-    () => (state?.step === 'running' ? () => state.controller.abort() : undefined),
-    [state],
-  );
-
-  async function runExport(kind: ExportKind): Promise<void> {
-    const controller = new AbortController();
-    const options = { signal: controller.signal, onProgress: setProgress };
-    setProgress(0);
-    setState({ step: 'running', controller });
-    const result = await (kind === 'archive' ? exportActivity : shareSummary)(
-      account,
-      activity.id,
-      options,
-    );
-    if (result.ok) closeDialog();
-    else if (result.code !== 'cancelled') setState({ step: 'failed', kind, code: result.code });
-  }
+  const runExport = (kind: ExportKind) => setState({ step: 'running', kind });
 
   function requestExport(kind: ExportKind): void {
-    if (hasPendingDownload(activity)) setState({ step: 'confirm', kind });
-    else void runExport(kind);
+    setState({ step: hasPendingDownload(activity) ? 'confirm' : 'running', kind });
+  }
+
+  function showResult(kind: ExportKind, result: ExportResult): void {
+    if (result.ok) closeDialog();
+    else if (result.code !== 'cancelled') setState({ step: 'failed', kind, code: result.code });
   }
 
   function downloadFirst(): void {
@@ -70,7 +48,7 @@ export function useExportRequest(activity: Activity, onDownload: () => void) {
           title="Export live data?"
           message="Not every recording is downloaded, so the export uses the live data that this phone received. A download fills any gaps."
           actions={[
-            { label: 'Export live data', icon: 'share', onPress: () => void runExport(state.kind) },
+            { label: 'Export live data', icon: 'share', onPress: () => runExport(state.kind) },
             {
               label: 'Download first',
               icon: 'download',
@@ -87,16 +65,18 @@ export function useExportRequest(activity: Activity, onDownload: () => void) {
           message="The share sheet opens when it’s ready."
           onClose={closeDialog}
         >
-          <Row>
-            <ProgressBar progressPct={progress * 100} />
-          </Row>
+          <ExportProgress
+            activityId={activity.id}
+            kind={state.kind}
+            onResult={(result) => showResult(state.kind, result)}
+          />
         </Dialog>
       )}
       {state?.step === 'failed' && (
         <Dialog
           title="Couldn’t export"
           message={ERROR_MESSAGES[state.code]}
-          actions={[{ label: 'Try again', onPress: () => void runExport(state.kind) }]}
+          actions={[{ label: 'Try again', onPress: () => runExport(state.kind) }]}
           onClose={closeDialog}
         />
       )}

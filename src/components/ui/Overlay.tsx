@@ -21,6 +21,9 @@ type OverlayStore = StoreApi<Record<string, OverlayProps>>;
 
 const OverlayContext = createContext<OverlayStore | null>(null);
 
+/** Inside an overlay: true once the native modal has finished appearing. */
+export const OverlayPresentedContext = createContext(false);
+
 /** Shows `children` above the screen while mounted. The most recently mounted overlay is visible. */
 export function Overlay({ children, onClose }: OverlayProps) {
   const store = use(OverlayContext);
@@ -42,6 +45,7 @@ function OverlayHost({ store }: { store: OverlayStore }) {
   const palette = usePalette();
   const overlays = Object.entries(useStore(store));
   const [topId, topOverlay] = overlays.at(-1) ?? [];
+  const [isPresented, setIsPresented] = useState(false);
   const closeTopOverlay = () => topOverlay?.onClose();
 
   return (
@@ -64,6 +68,8 @@ function OverlayHost({ store }: { store: OverlayStore }) {
         />
       }
       onBackButtonPress={closeTopOverlay}
+      onModalShow={() => setIsPresented(true)}
+      onModalWillHide={() => setIsPresented(false)}
       style={styles.modal}
     >
       <KeyboardInset>
@@ -73,7 +79,9 @@ function OverlayHost({ store }: { store: OverlayStore }) {
             onAccessibilityEscape={overlay.onClose}
             style={id === topId ? styles.layer : styles.hiddenLayer}
           >
-            {overlay.children}
+            <OverlayPresentedContext value={isPresented}>
+              {overlay.children}
+            </OverlayPresentedContext>
           </View>
         ))}
       </KeyboardInset>
