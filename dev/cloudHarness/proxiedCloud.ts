@@ -9,7 +9,7 @@ import { NodeXmlHttpRequest } from './nodeXmlHttpRequest';
 
 type SdkClientModule = typeof import('./sdkClient');
 
-export interface ProxiedCloud extends CloudService, Pick<FaultProxy, 'setFault' | 'close'> {}
+interface ProxiedCloud extends CloudService, Pick<FaultProxy, 'setFault' | 'close'> {}
 
 const SDK_GLOBALS = {
   XMLHttpRequest: NodeXmlHttpRequest,

@@ -5,8 +5,7 @@ import { allowsActivityWrite, allowsAthleteWrite, allowsPeriodWrite } from './fa
 import { createFakeCloudServer, type DocumentTable, type FakeCloudServer } from './fakeCloudServer';
 import type { FakeNetwork } from './fakeNetwork';
 
-export interface FakeCloud
-  extends CloudService, Pick<FakeCloudLink, 'setFault' | 'abandonRequests'> {
+interface FakeCloud extends CloudService, Pick<FakeCloudLink, 'setFault' | 'abandonRequests'> {
   server: FakeCloudServer;
   getListenerCount: () => number;
   /** Ends every subscription with a failure. */

@@ -7,7 +7,7 @@ import type { FakeNetwork } from './fakeNetwork';
  * `dropReplies`: requests arrive but get no reply, and are delivered again when the fault ends.
  * `refuse`: every write is refused.
  */
-export type CloudFault = 'none' | 'stall' | 'dropReplies' | 'refuse';
+type CloudFault = 'none' | 'stall' | 'dropReplies' | 'refuse';
 
 /** One phone's connection to the fake server. Like the Firestore SDK, it keeps requests in order. */
 export interface FakeCloudLink {
