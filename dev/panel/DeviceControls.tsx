@@ -7,7 +7,7 @@ import { TextButton } from '../../src/components/ui/TextButton';
 import type { SimulatedDevice } from '../simulator/simulatedDevice';
 import { Toggle } from './Toggle';
 
-const SPRINT_SPEED_MS = 7.5;
+const SPRINT_SPEED_MS = 9;
 
 export function DeviceControls({ device }: { device: SimulatedDevice }) {
   const state = useStore(device);

@@ -46,7 +46,7 @@ export const PAST_ACTIVITIES: PastActivity[] = [
       ['Cool-down', 33, 38],
     ],
     targets: [
-      { athleteId: 'tom', metric: 'speed', value: 6, direction: 'max' },
+      { athleteId: 'tom', metric: 'speed', value: 8.5, direction: 'max' },
       { athleteId: 'tom', metric: 'distance', value: 2_000 },
     ],
     isDownloaded: true,

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PALETTES, type ColorScheme, type Palette } from './palette';
 
@@ -13,7 +13,10 @@ export function usePalette(): Palette {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: buildStyles(PALETTES.light), dark: buildStyles(PALETTES.dark) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(PALETTES.light)),
+    dark: StyleSheet.create(buildStyles(PALETTES.dark)),
+  };
   return function useStyles() {
     return stylesByScheme[use(ColorSchemeContext)];
   };

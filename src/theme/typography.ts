@@ -28,7 +28,7 @@ export const TEXT_STYLES = {
   figureSmall: buildFigureStyle(19, 24),
   figure: buildFigureStyle(30, 36),
   figureLarge: buildFigureStyle(38, 44),
-  figureExtraLarge: buildFigureStyle(56, 64),
+  figureExtraLarge: buildFigureStyle(52, 60),
   figureHero: buildFigureStyle(104, 112),
   rowTitle: buildTextStyle('Archivo_600SemiBold', 16, 21),
   body: buildTextStyle('Archivo_400Regular', 15, 21),
@@ -47,5 +47,8 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Titles and figures start large, so they grow less than reading text. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return (TEXT_STYLES[variant].fontSize ?? 0) >= 19 ? 1.3 : 1.6;
+  const fontSize = TEXT_STYLES[variant].fontSize ?? 0;
+  if (fontSize >= 40) return 1;
+  if (fontSize >= 30) return 1.15;
+  return fontSize >= 19 ? 1.3 : 1.6;
 }

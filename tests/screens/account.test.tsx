@@ -112,7 +112,7 @@ it('returns to Sign-in after deleting the account', async () => {
 
   await pressButton('Delete account');
   await enterText('Password', TEST_PASSWORD);
-  await pressButton('Delete for ever');
+  await pressButton('Delete permanently');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { STRAP_SERIAL } from '../../dev/simulator/defaultDevices';
 import { startPeriod } from '../../src/actions/periods/livePeriods';
 import {
   advanceTime,
+  enterText,
   getCard,
   pressButton,
   pressControl,
@@ -41,6 +42,17 @@ describe('starting', () => {
     });
 
     expect(screen.getByRole('checkbox', { name: /In use in “Top-up runs”/ })).toBeDisabled();
+  });
+
+  it('asks before discarding a typed name', async () => {
+    await renderApp();
+    await pressButton('Start Activity');
+    await enterText('Name', 'Speed exposure');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(screen.getByText('No activities yet')).toBeOnTheScreen();
   });
 
   it('blocks the selection of a ninth device', async () => {

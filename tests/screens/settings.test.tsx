@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { PALETTES } from '../../src/theme/palette';
 import {
@@ -77,6 +78,7 @@ describe('Settings', () => {
     await renderApp({ url: '/settings' });
 
     await pressButton('Units');
+    if (Platform.OS === 'ios') await pressButton('Unit system: Metric');
     fireEvent(await screen.findByLabelText('Unit system'), 'valueChange', 'imperial');
 
     expect(await screen.findByText('12.3 mph')).toBeOnTheScreen();

@@ -164,6 +164,23 @@ describe('sync', () => {
     expect(getCard('Period 1').getByText('Synced')).toBeOnTheScreen();
   });
 
+  it('keeps the totals of an activity that another phone deleted', async () => {
+    const { activities } = (await renderSummary()).services.cloud.server;
+    const [stored] = activities.list();
+
+    activities.save({
+      ...stored,
+      name: 'Deleted activity',
+      deviceSerials: [],
+      revision: stored.revision + 1,
+      deletedAt: 1,
+    });
+    await advanceTime(2_000);
+
+    expect(screen.getByText(/Removed from the cloud/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Amara Okafor, Dist. m 240/)).toBeOnTheScreen();
+  });
+
   it('shows the periods of an activity from another phone, and where its numbers are', async () => {
     const firstPhone = await launchAccount(createFakeServices());
     await recordActivity(firstPhone);

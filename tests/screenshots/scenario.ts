@@ -6,6 +6,9 @@ import { getText } from '../support/browserApp';
 const SIMULATOR_PANEL_WIDTH = 360;
 const ANIMATION_DURATION_MS = 450;
 
+/** Injected network faults, and react-native-modal's use of an API that browsers lack. */
+const EXPECTED_ERROR_PATTERN = /Failed to load|firestore|BackHandler/;
+
 const PHONES = [
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
@@ -32,6 +35,13 @@ export function defineScenario(title, runScenario) {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
+        const errors = [];
+        page.on('pageerror', (error) => errors.push(error));
+        page.on('console', (message) => {
+          if (message.type() === 'error' && !EXPECTED_ERROR_PATTERN.test(message.text()))
+            errors.push(message.text());
+        });
+
         await runScenario(page, async (name, text) => {
           await expect(getText(page, text)).toBeVisible();
           await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -40,6 +50,8 @@ export function defineScenario(title, runScenario) {
             clip: { x: 0, y: 0, width, height },
           });
         });
+
+        expect(errors).toEqual([]);
       });
     }
   }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { startActivity } from '../../actions/activities/startActivity';
+import { DiscardDraftGuard } from '../../components/activities/DiscardDraftGuard';
 import { DraftDevices } from '../../components/activities/DraftDevices';
 import { DraftFields } from '../../components/activities/DraftFields';
 import { BluetoothBanner } from '../../components/devices/BluetoothNotice';
@@ -32,6 +33,7 @@ export default function NewActivityRoute() {
     >
       <DraftFields draft={draft} />
       <DraftDevices selectedSerials={draft.deviceSerials} />
+      <DiscardDraftGuard draft={draft} />
     </Page>
   );
 }

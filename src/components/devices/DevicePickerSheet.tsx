@@ -27,7 +27,7 @@ function DeviceChoiceRow({ device, onPress }: { device: DeviceListing; onPress: 
       subtitle={joinDetails([athlete?.name ?? 'Free', describeDeviceCondition(device)])}
       leading={
         <IconTile
-          icon={device.kind === 'tracker' ? 'radio' : 'heart'}
+          icon={device.kind === 'tracker' ? 'radio' : 'activity'}
           tone={device.isNearby ? 'accent' : 'neutral'}
         />
       }

@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { useDisplayFormat } from '../../hooks/useSettings';
 import { describeTarget } from '../../lib/targets';
-import { SPACING } from '../../theme/dimensions';
+import { SIZES, SPACING } from '../../theme/dimensions';
 import type { Target } from '../../types/target';
 import { AppText } from '../ui/AppText';
 import { Dropdown } from '../ui/Dropdown';
-import { layoutStyles, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 
 export type LiveScope = 'activity' | 'period';
 
@@ -22,7 +22,7 @@ export function ScopeRow({ target, scope, periodLabel, onChange }: ScopeRowProps
   const format = useDisplayFormat();
   return (
     <Row style={styles.row}>
-      <AppText variant="caption" color="secondary" numberOfLines={2} style={layoutStyles.fill}>
+      <AppText variant="caption" color="secondary" numberOfLines={2} style={styles.target}>
         {target
           ? `${target.athleteId === null ? 'Group target' : 'Target'}: ${describeTarget(target, format)}`
           : 'No target for the group'}
@@ -44,5 +44,6 @@ export function ScopeRow({ target, scope, periodLabel, onChange }: ScopeRowProps
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 44, marginVertical: -SPACING.xs, paddingHorizontal: SPACING.xs },
+  target: { flex: 1, paddingVertical: SPACING.sm },
+  row: { minHeight: SIZES.touchTarget, marginVertical: -SPACING.xs, paddingHorizontal: SPACING.xs },
 });

@@ -34,15 +34,10 @@ interface MappingRowProps {
 
 export function MappingRow({ device, onChooseAthlete }: MappingRowProps) {
   const athlete = useAthlete(device.mappedAthleteId);
-  const isTracker = device.kind === 'tracker';
   return (
     <Row gap="xs" style={styles.row}>
       <Card style={[styles.cell, styles.deviceCell]}>
-        <AppText
-          variant={isTracker ? 'section' : 'bodyStrong'}
-          numberOfLines={isTracker ? 1 : 2}
-          adjustsFontSizeToFit={isTracker}
-        >
+        <AppText variant={device.kind === 'tracker' ? 'section' : 'bodyStrong'} numberOfLines={2}>
           {device.name}
         </AppText>
         <BatteryFact batteryPct={device.batteryPct} />

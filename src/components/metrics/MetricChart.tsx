@@ -28,6 +28,18 @@ interface MetricChartProps {
   timeLabels: string[];
 }
 
+/** One invisible segment for each run of lines that start or end at a missing value. */
+function listGapSegments(values: ChartValues) {
+  const segments: { startIndex: number; endIndex: number; color: string }[] = [];
+  for (let index = 1; index < values.length; index += 1) {
+    if (values[index] !== null && values[index - 1] !== null) continue;
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.endIndex === index - 1) lastSegment.endIndex = index;
+    else segments.push({ startIndex: index - 1, endIndex: index, color: 'transparent' });
+  }
+  return segments;
+}
+
 /** Grows to fill its column. */
 export function MetricChart({ metric, values, target, timeLabels }: MetricChartProps) {
   const format = useDisplayFormat();
@@ -44,6 +56,7 @@ export function MetricChart({ metric, values, target, timeLabels }: MetricChartP
   const axisWidth =
     Math.max(...axisLabels.map(({ length }) => length)) * AXIS_CHARACTER_WIDTH + SPACING.md;
   const plotWidth = Math.max(1, width - axisWidth);
+  const data = values.map((value) => ({ value: convertValue(value ?? 0) }));
   const targetColor = target?.direction === 'max' ? palette.danger : palette.success;
 
   return (
@@ -56,11 +69,14 @@ export function MetricChart({ metric, values, target, timeLabels }: MetricChartP
       <View onLayout={onLayout} style={styles.plot}>
         <View style={StyleSheet.absoluteFill}>
           <LineChart
-            data={values.map((value) => ({
-              value: value === null ? undefined : convertValue(value),
-            }))}
-            interpolateMissingValues={false}
-            areaChart
+            // The area and the line are separate series: the library would copy the gap markers of
+            // `lineSegments` into the area's path data, which react-native-svg rejects on Android.
+            data={data}
+            areaChart1
+            color1="transparent"
+            data2={data}
+            color2={palette.accent}
+            lineSegments2={listGapSegments(values)}
             hideDataPoints
             disableScroll
             width={plotWidth}
@@ -70,7 +86,6 @@ export function MetricChart({ metric, values, target, timeLabels }: MetricChartP
             initialSpacing={0}
             endSpacing={0}
             thickness={2}
-            color={palette.accent}
             startFillColor={palette.accent}
             endFillColor={palette.accent}
             startOpacity={0.14}
@@ -112,7 +127,7 @@ export function MetricChart({ metric, values, target, timeLabels }: MetricChartP
 }
 
 const styles = StyleSheet.create({
-  chart: { flexGrow: 1, pointerEvents: 'none' },
+  chart: { flexGrow: 1, marginTop: SPACING.xs, pointerEvents: 'none' },
   plot: { flexGrow: 1, minHeight: MIN_PLOT_HEIGHT + PLOT_MARGIN },
-  targetLabel: { right: 0, top: -18 },
+  targetLabel: { left: 0, top: -18 },
 });

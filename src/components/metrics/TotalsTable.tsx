@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDisplayFormat } from '../../hooks/useSettings';
 import { formatDuration } from '../../lib/timeText';
@@ -9,10 +9,12 @@ import { createThemedStyles } from '../../theme/themeContext';
 import { getMaxFontScale } from '../../theme/typography';
 import type { Totals } from '../../types/sample';
 import { AppText } from '../ui/AppText';
+import { HorizontalScrollView } from '../ui/HorizontalScrollView';
+import { layoutStyles } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
-const ROW_HEIGHT = 46;
-const HEADER_HEIGHT = 34;
+const ROW_HEIGHT = SIZES.touchTarget;
+const HEADER_HEIGHT = 32;
 
 const COLUMNS: { label: string; quantity: Quantity; field: keyof Totals }[] = [
   { label: 'Dist.', quantity: 'distance', field: 'distanceM' },
@@ -92,7 +94,12 @@ export function TotalsTable({ nameHeader, rows }: TotalsTableProps) {
           </Touchable>
         ))}
       </View>
-      <ScrollView aria-hidden horizontal persistentScrollbar contentContainerStyle={styles.columns}>
+      <HorizontalScrollView
+        aria-hidden
+        background="background"
+        style={layoutStyles.fill}
+        contentContainerStyle={styles.columns}
+      >
         {columns.map(({ header, values }) => (
           <View key={header} style={styles.column}>
             <View style={[headerStyle, styles.valueCell]}>
@@ -100,14 +107,19 @@ export function TotalsTable({ nameHeader, rows }: TotalsTableProps) {
                 {header}
               </AppText>
             </View>
-            {rows.map(({ key }, rowIndex) => (
-              <View key={key} style={[cellStyle, styles.valueCell]}>
+            {rows.map(({ key, onPress }, rowIndex) => (
+              <Touchable
+                key={key}
+                tabIndex={-1}
+                onPress={onPress}
+                style={[cellStyle, styles.valueCell]}
+              >
                 <AppText variant="figureSmall">{values[rowIndex]}</AppText>
-              </View>
+              </Touchable>
             ))}
           </View>
         ))}
-      </ScrollView>
+      </HorizontalScrollView>
     </View>
   );
 }

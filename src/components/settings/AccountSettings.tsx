@@ -112,7 +112,7 @@ export function AccountSettings() {
         <PasswordDialog
           title="Delete your account?"
           message="Every athlete, activity and recording is erased from the cloud and this phone. This can’t be undone."
-          submitButton={{ label: 'Delete for ever', variant: 'danger' }}
+          submitButton={{ label: 'Delete permanently', variant: 'danger' }}
           onSubmit={(password) => deleteAccount(runtime, account, password)}
           onClose={closeOverlay}
         />

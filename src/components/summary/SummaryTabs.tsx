@@ -22,6 +22,13 @@ export function AthletesTab({ activity, rows, onDownload }: AthletesTabProps) {
     <>
       <AthleteTotals activity={activity} rows={rows} />
       <Column gap="sm" style={layoutStyles.block}>
+        {rows.some((row) => row.hasGaps) && (
+          <AppText variant="caption" color="secondary" style={layoutStyles.centeredText}>
+            {canDownload
+              ? 'Some live data has gaps. The download fills them.'
+              : 'Gaps are times when a device recorded nothing.'}
+          </AppText>
+        )}
         {canDownload && (
           <Button
             label="Download from devices"
@@ -29,13 +36,6 @@ export function AthletesTab({ activity, rows, onDownload }: AthletesTabProps) {
             variant="tinted"
             onPress={onDownload}
           />
-        )}
-        {rows.some((row) => row.hasGaps) && (
-          <AppText variant="caption" color="secondary" style={layoutStyles.centeredText}>
-            {canDownload
-              ? 'Some live data has gaps. The download fills them.'
-              : 'Gaps are times when a device recorded nothing.'}
-          </AppText>
         )}
       </Column>
     </>

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/themeContext';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choices';
+import { HorizontalScrollView } from './HorizontalScrollView';
 import { Touchable } from './Touchable';
 
 /** Keeps part of the previous choice visible when the bar scrolls to the selection. */
@@ -23,11 +24,9 @@ export function ChoiceBar<Value extends string>({ choices, value, onChange }: Ch
 
   return (
     <View role="tablist" style={styles.bar}>
-      <ScrollView
+      <HorizontalScrollView
         ref={scrollViewRef}
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
+        background="inset"
         contentContainerStyle={styles.content}
       >
         {choices.map((choice) => (
@@ -51,7 +50,7 @@ export function ChoiceBar<Value extends string>({ choices, value, onChange }: Ch
             </View>
           </Touchable>
         ))}
-      </ScrollView>
+      </HorizontalScrollView>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { MISSING_VALUE_TEXT } from '../../lib/numbers';
 import type { ColorRole } from '../../theme/palette';
 import { AppText } from './AppText';
-import { layoutStyles, Row } from './Layout';
+import { Row } from './Layout';
 
 export interface FigureProps {
   value: string;
@@ -15,13 +15,7 @@ export interface FigureProps {
 export function Figure({ value, unit = '', variant = 'figure', color }: FigureProps) {
   return (
     <Row gap="xs" style={styles.figure}>
-      <AppText
-        variant={variant}
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={layoutStyles.shrink}
-      >
+      <AppText variant={variant} color={color}>
         {value}
       </AppText>
       {unit !== '' && value !== MISSING_VALUE_TEXT && (
@@ -33,4 +27,6 @@ export function Figure({ value, unit = '', variant = 'figure', color }: FigurePr
   );
 }
 
-const styles = StyleSheet.create({ figure: { alignItems: 'baseline', flexShrink: 1 } });
+const styles = StyleSheet.create({
+  figure: { alignItems: 'baseline', flexShrink: 1, flexWrap: 'wrap' },
+});

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/dimensions';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { Button, type ButtonProps } from './Button';
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 import { Column, layoutStyles } from './Layout';
 
 interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
@@ -41,13 +41,7 @@ export function FormSheet<Input extends FieldValues, Output>({
         </Column>
       </BottomSheet>
       {isConfirmingDiscard && (
-        <Dialog
-          title="Discard changes?"
-          message="What you entered hasn’t been saved."
-          actions={[{ label: 'Discard', variant: 'danger', onPress: onClose }]}
-          closeLabel="Keep editing"
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}
     </>
   );

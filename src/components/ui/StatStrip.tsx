@@ -35,6 +35,7 @@ export function StatStrip({ stats }: { stats: Stat[] }) {
 const useStyles = createThemedStyles((palette) => ({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderBottomWidth: SIZES.headerRule,
     borderColor: palette.divider,
   },

@@ -51,5 +51,5 @@ export function LoadingPanel({ message }: { message: string }) {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
-  action: { marginTop: SPACING.sm },
+  action: { minWidth: 160, marginTop: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 // Import this file before the library, which reads its native module at import.
 const sendNativeMessage = jest.fn();
@@ -12,8 +12,6 @@ beforeEach(() => {
       onSuccess('message sent to client with nodeID: 1'),
     );
 });
-
-export const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 export function listSentMessages() {
   return sendNativeMessage.mock.calls.map(([message]) => message);

@@ -24,9 +24,7 @@ function createFixture(sessionFields = {}) {
   return { link: createAppleWatchLink(logger), logger };
 }
 
-const describeOnIos = Platform.OS === 'ios' ? describe : describe.skip;
-
-describeOnIos('createAppleWatchLink', () => {
+describe('createAppleWatchLink', () => {
   it('sends the snapshot as one string and succeeds on the reply', async () => {
     const { link } = createFixture();
 

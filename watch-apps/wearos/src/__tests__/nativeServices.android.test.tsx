@@ -3,7 +3,6 @@ import { Vibration } from 'react-native';
 
 import { buildAlert, buildSnapshot } from '../../../../dev/fakes/watchBuilders';
 import {
-  describeOnAndroid,
   listSentMessages,
   receiveNativeMessage,
 } from '../../../../src/services/watch/__tests__/wearNativeModule';
@@ -14,7 +13,7 @@ function receiveSnapshot(fields = {}) {
   return act(async () => receiveNativeMessage({ json: JSON.stringify(buildSnapshot(fields)) }));
 }
 
-describeOnAndroid('the watch app with its native services', () => {
+describe('the watch app with its native services', () => {
   beforeEach(() => {
     jest.useFakeTimers();
     render(<WatchApp services={createWatchServices()} diameter={192} />);

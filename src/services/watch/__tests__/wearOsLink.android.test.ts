@@ -1,15 +1,10 @@
-import {
-  describeOnAndroid,
-  failNativeSends,
-  listSentMessages,
-  receiveNativeMessage,
-} from './wearNativeModule';
+import { failNativeSends, listSentMessages, receiveNativeMessage } from './wearNativeModule';
 
 import { createWearOsLink } from '../wearOsLink';
 
 const createLink = () => createWearOsLink({ logError: jest.fn() });
 
-describeOnAndroid('createWearOsLink', () => {
+describe('createWearOsLink', () => {
   it('sends the snapshot as one string', () => {
     createLink().sendSnapshot('{"version":1}');
 
