@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import { DOMParser, type Document, type Element } from '@xmldom/xmldom';
 
-import { readText } from './phoneCommands';
 import { listLinkedPackages } from './phonePackages';
+import { readText } from './repository';
 
 /** docs/building.md gives the reason for each. */
 const EXPECTED_PERMISSIONS = [

@@ -3,9 +3,10 @@ import assert from 'node:assert/strict';
 
 import { checkAndroidProject } from './phoneAndroidProject';
 import { checkBundles } from './phoneBundles';
-import { runCommand } from './phoneCommands';
 import { checkIosProject } from './phoneIosProject';
 import { checkPackageVersions, checkSingleCopies } from './phonePackages';
+import { runCommand } from './repository';
+import { runSteps } from './runSteps';
 
 function readWorkingTreeChanges(): string {
   return (
@@ -23,17 +24,12 @@ function generateNativeProjects(): void {
   );
 }
 
-const STEPS = {
+runSteps({
   'Checking package versions against the Expo SDK': checkPackageVersions,
   'Checking that each native package is installed once': checkSingleCopies,
   'Exporting and checking the iOS and Android bundles': checkBundles,
   'Generating the native projects': generateNativeProjects,
   'Checking the Android project': checkAndroidProject,
   'Checking the iOS project': checkIosProject,
-};
-
-for (const [description, runStep] of Object.entries(STEPS)) {
-  console.log(description);
-  runStep();
-}
+});
 console.log('The phone build checks passed.');

@@ -3,7 +3,7 @@ import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { readText, runCommand } from './phoneCommands';
+import { readText, runCommand } from './repository';
 
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/(dev|tests|node_modules\/loadline-dev|src(\/.+)?\/__tests__)\//;

@@ -1,12 +1,6 @@
 import assert from 'node:assert/strict';
 
-import plist from '@expo/plist';
-
-import { readText } from './phoneCommands';
-
-function readPropertyList(filePath: string): Record<string, unknown> {
-  return plist.parse(readText(filePath)) as Record<string, unknown>;
-}
+import { readPropertyList, readText } from './repository';
 
 export function checkIosProject(): void {
   const infoPlist = readPropertyList('ios/Loadline/Info.plist');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import bundledVersions from 'expo/bundledNativeModules.json';
 
-import { runCommand } from './phoneCommands';
+import { runCommand } from './repository';
 
 interface InstalledPackage {
   name: string;

@@ -2,9 +2,8 @@
 // Reads ios/ and android/, so it runs after phoneBuild.ts.
 import assert from 'node:assert/strict';
 
-import plist from '@expo/plist';
-
-import { readText, runCommand } from './phoneCommands';
+import { readPropertyList, readText, runCommand } from './repository';
+import { runSteps } from './runSteps';
 
 const WEAR_OS_DIRECTORY = 'watch-apps/wearos';
 const APPLE_WATCH_LIBRARY = 'react-native-watch-connectivity';
@@ -70,10 +69,7 @@ function checkWatchOsTarget(): void {
   for (const assetName of ['AppIcon.appiconset', 'Logo.imageset']) {
     assertFileIncludes(`watch-apps/watchos/Assets.xcassets/${assetName}/Contents.json`, ['.png']);
   }
-  const infoPlist = plist.parse(readText('watch-apps/watchos/Info.plist')) as Record<
-    string,
-    unknown
-  >;
+  const infoPlist = readPropertyList('watch-apps/watchos/Info.plist');
   assert.deepEqual(infoPlist.WKBackgroundModes, ['workout-processing']);
 }
 
@@ -123,16 +119,11 @@ function checkWearOsBundle(): void {
   );
 }
 
-const STEPS = {
+runSteps({
   'Checking that the library patches are applied': checkPatches,
   'Checking which watch library Android links': checkAutolinking,
   'Checking the watchOS target': checkWatchOsTarget,
   'Generating and checking the Wear OS project': checkWearOsProject,
   'Bundling the Wear OS app': checkWearOsBundle,
-};
-
-for (const [description, runStep] of Object.entries(STEPS)) {
-  console.log(description);
-  runStep();
-}
+});
 console.log('The watch build checks passed.');

@@ -20,7 +20,7 @@ export interface FakeAuth extends AuthService {
   resetEmails: string[];
 }
 
-/** Knows TEST_USER with TEST_PASSWORD, and starts signed out. */
+/** Starts signed out, with one account: TEST_USER with TEST_PASSWORD. */
 export function createFakeAuth(network: FakeNetwork): FakeAuth {
   const accountsByEmail = new Map([
     [TEST_USER.email, { user: TEST_USER, password: TEST_PASSWORD }],

@@ -1,7 +1,12 @@
 import type { CloudDocument } from '../../src/types/cloudDocuments';
 import type { CloudCollection, CloudResult, CloudService } from '../../src/types/services/cloud';
 import { createFakeCloudLink, type FakeCloudLink } from './fakeCloudLink';
-import { allowsActivityWrite, allowsAthleteWrite, allowsPeriodWrite } from './fakeCloudRules';
+import {
+  allowsActivityWrite,
+  allowsAthleteWrite,
+  allowsPeriodWrite,
+  allowsProfileWrite,
+} from './fakeCloudRules';
 import { createFakeCloudServer, type DocumentTable, type FakeCloudServer } from './fakeCloudServer';
 import type { FakeNetwork } from './fakeNetwork';
 
@@ -100,7 +105,7 @@ export function createFakeCloud(network: FakeNetwork, server = createFakeCloudSe
     writeProfile: (user) =>
       sendWrite(
         user.id,
-        () => [...user.displayName].length <= 40,
+        () => allowsProfileWrite(user),
         () => server.profiles.save(user),
       ),
     getAthleteCollection: (ownerId) =>

@@ -16,7 +16,7 @@ export interface FakeCloudLink {
   sendRequest: <Reply>(executeOnServer: () => Reply) => Promise<Reply>;
   canReceive: () => boolean;
   onChange: (listener: () => void) => Unsubscribe;
-  /** Forgets the pending requests, as a killed process does. The result delivers them late. */
+  /** Drops the pending requests, as a killed process does. Returns a function that delivers them. */
   abandonRequests: () => () => void;
 }
 

@@ -1,4 +1,5 @@
 import type { CloudActivity, CloudAthlete, CloudPeriod } from '../../src/types/cloudDocuments';
+import type { User } from '../../src/types/user';
 
 // The write rules of firestore.rules, except those that the document types already guarantee.
 
@@ -16,6 +17,10 @@ function isNextRevision<Document extends CloudAthlete | CloudActivity>(
 ): boolean {
   if (!stored) return document.revision === 1;
   return stored.deletedAt === null && document.revision === stored.revision + 1;
+}
+
+export function allowsProfileWrite({ displayName }: User): boolean {
+  return hasLength(displayName, 0, 40);
 }
 
 export function allowsAthleteWrite(athlete: CloudAthlete, stored?: CloudAthlete): boolean {

@@ -1,10 +1,5 @@
 import { createEmitter } from '../../src/lib/emitter';
-import type {
-  PhoneLink,
-  WatchErrorCode,
-  WatchKind,
-  WatchLink,
-} from '../../src/types/services/watch';
+import type { PhoneLink, WatchErrorCode, WatchLink } from '../../src/types/services/watch';
 import { watchSnapshotSchema, type WatchSnapshot } from '../../src/types/watchSnapshot';
 
 /** An `unresponsive` watch receives snapshots and never acknowledges them. */
@@ -25,7 +20,7 @@ function parseSnapshot(json: string | null): WatchSnapshot | null {
   return json === null ? null : watchSnapshotSchema.parse(JSON.parse(json));
 }
 
-export function createFakeWatch(kind: WatchKind = 'wearOs'): FakeWatch {
+export function createFakeWatch(): FakeWatch {
   const changes = createEmitter();
   const messages = createEmitter<string>();
   let state: FakeWatchState = 'reachable';
@@ -38,7 +33,7 @@ export function createFakeWatch(kind: WatchKind = 'wearOs'): FakeWatch {
   }
 
   return {
-    kind,
+    kind: 'wearOs',
     sendSnapshot(json) {
       if (state !== 'reachable' && state !== 'unresponsive') {
         return Promise.resolve({ ok: false, code: state });

@@ -1,6 +1,6 @@
 import type { FileStore } from '../../src/types/services/platform';
 
-export interface MemoryFileStore extends FileStore {
+interface MemoryFileStore extends FileStore {
   faults: { isReadFailing: boolean; isDiskFull: boolean };
   /** A copy of every file, by path. */
   listFiles: () => Map<string, Uint8Array>;

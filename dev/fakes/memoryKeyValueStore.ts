@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../../src/types/services/platform';
 
-export interface MemoryKeyValueStore extends KeyValueStore {
+interface MemoryKeyValueStore extends KeyValueStore {
   values: Map<string, string>;
   faults: { isReadFailing: boolean; isDiskFull: boolean };
 }

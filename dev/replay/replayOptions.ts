@@ -9,7 +9,8 @@ const MAX_THRESHOLD_MS = 655.35;
 
 const USAGE =
   'npm run -s replay -- TRACE.csv [--high-speed-threshold M_PER_S] [--period START_S:END_S]... ' +
-  '[--dropout START_S:END_S]... [--replace-at S] [--restart-at S] [--download] [--export DIRECTORY]';
+  '[--dropout START_S:END_S]... [--replace-at S]... [--restart-at S]... ' +
+  '[--download] [--export DIRECTORY]';
 
 /** In trace time. */
 export interface TimeRange {

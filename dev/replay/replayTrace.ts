@@ -1,14 +1,13 @@
 import { formatSerial } from '../../src/bluetooth/tracker/protocol';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createBluetoothSimulator, type BluetoothSimulator } from '../simulator/bluetoothSimulator';
+import { FIRST_SERIAL_NUMBER } from '../simulator/defaultDevices';
 import { createSimulatedTracker } from '../simulator/simulatedDevice';
 import type { TraceRow } from './parseTrace';
 import { startReplayApp, type AdvanceTime, type ExportedFile, type ReplayApp } from './replayApp';
 import { checkOptionTimes, type ReplayOptions } from './replayOptions';
 import { buildReplayReport, type ReplayReport } from './replayReport';
 import { createTraceMovement } from './traceMovement';
-
-const FIRST_SERIAL_NUMBER = 1041;
 
 interface ReplayEvent {
   /** In trace time. */

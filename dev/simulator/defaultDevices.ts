@@ -7,7 +7,7 @@ import {
 export const STRAP_SERIAL = 'ble-strap';
 export const FOOT_POD_SERIAL = 'ble-foot-pod';
 
-const FIRST_SERIAL_NUMBER = 1041;
+export const FIRST_SERIAL_NUMBER = 1041;
 const SERIAL_NUMBER_WITHOUT_HEART_RATE = 1047;
 const TRACKER_BATTERY_PCTS = [92, 78, 8, 85, 64, 97, 71, 55, 88, 43];
 

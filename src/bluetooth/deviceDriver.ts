@@ -1,4 +1,3 @@
-import type { AccountData } from '../store/accountData';
 import type { Device, DeviceLink } from '../types/device';
 import type { StartedRecording } from '../types/recording';
 import type { LiveSample } from '../types/sample';
@@ -49,9 +48,4 @@ export interface DeviceDriver {
   /** Null if `advertisement` lacks the data that identifies the device. */
   identifyDevice: (advertisement: Advertisement) => DeviceIdentity | null;
   createSession: (options: SessionOptions) => DeviceSession;
-}
-
-/** The samples of a leased recording, in order of `ts`. */
-export function getRecordedSamples({ stores }: AccountData, recordingId: number): LiveSample[] {
-  return stores.samples.getState().seriesByRecordingId[recordingId]?.samples ?? [];
 }

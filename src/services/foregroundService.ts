@@ -37,7 +37,7 @@ export function createForegroundService(
   permissions: Permissions,
   { appLifecycle, logger }: Pick<Services, 'appLifecycle' | 'logger'>,
 ): BackgroundExecution {
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   const taskResolvers: (() => void)[] = [];
   let isEnabled = false;
   let isStarted = false;
@@ -69,13 +69,13 @@ export function createForegroundService(
   }
 
   function scheduleUpdate(): void {
-    runSerially(() => (isEnabled ? startService() : stopService())).catch((error: unknown) =>
+    runExclusive(() => (isEnabled ? startService() : stopService())).catch((error: unknown) =>
       logger.logError(`Updating the foreground service failed (isEnabled: ${isEnabled})`, error),
     );
   }
 
   notifee.registerForegroundService(runServiceTask);
-  // The library requires a handler. A tap on the notification opens the app without its help.
+  // The library requires a handler. A tap on the notification opens the app without it.
   notifee.onBackgroundEvent(() => Promise.resolve());
   // Closing a permission prompt is a foreground event too.
   appLifecycle.onForeground(scheduleUpdate);

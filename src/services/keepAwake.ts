@@ -7,7 +7,7 @@ const KEEP_AWAKE_TAG = 'loadline';
 
 export function createKeepAwake(appLifecycle: AppLifecycle, logger: Logger): KeepAwake {
   const locks = new Set<symbol>();
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   let isTagActive = false;
 
   /**
@@ -26,7 +26,7 @@ export function createKeepAwake(appLifecycle: AppLifecycle, logger: Logger): Kee
   }
 
   function scheduleUpdate(): void {
-    runSerially(applyLocks).catch((error: unknown) =>
+    runExclusive(applyLocks).catch((error: unknown) =>
       logger.logError(`Applying ${locks.size} keep-awake locks failed`, error),
     );
   }

@@ -34,7 +34,7 @@ async function isGranted(feature: Feature): Promise<boolean> {
 
 export function createPermissions(logger: Logger): Permissions {
   // Android denies a request that arrives while another prompt is open.
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   // Even a request that shows no prompt ends in a foreground event, which could trigger the next.
   const answeredFeatures = new Set<Feature>();
 
@@ -47,7 +47,7 @@ export function createPermissions(logger: Logger): Permissions {
   return {
     isGranted,
     requestOnce: (feature) =>
-      runSerially(showPrompt, feature).catch((error: unknown) =>
+      runExclusive(showPrompt, feature).catch((error: unknown) =>
         logger.logError(`Requesting the ${feature} permission failed`, error),
       ),
   };

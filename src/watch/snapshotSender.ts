@@ -1,3 +1,4 @@
+import { getBackoffDelayMs } from '../lib/backoff';
 import type { Result } from '../types/result';
 import type { Services } from '../types/services';
 import type { WatchErrorCode } from '../types/services/watch';
@@ -5,8 +6,7 @@ import type { WatchSnapshot } from '../types/watchSnapshot';
 import { createDeadlineTimer, hasElapsed } from './deadlineTimer';
 
 const SEND_TIMEOUT_MS = 3_000;
-const MIN_BACKOFF_MS = 1_000;
-const MAX_BACKOFF_MS = 15_000;
+const SEND_BACKOFF = { initialDelayMs: 1_000, maxDelayMs: 15_000 };
 const CONTEXT_INTERVAL_MS = 15_000;
 const UNREACHABLE_RESULT = { ok: false, code: 'unreachable' } as const;
 
@@ -29,7 +29,7 @@ export function createSnapshotSender(
   let queuedSnapshot: WatchSnapshot | null = null;
   let inFlightSnapshot: WatchSnapshot | null = null;
   let isBackingOff = false;
-  let backoffMs = MIN_BACKOFF_MS;
+  let failureCount = 0;
   let lastContext: { snapshot: WatchSnapshot; writtenAt: number } | null = null;
 
   function isContextOutdated({ athleteName }: WatchSnapshot): boolean {
@@ -74,13 +74,13 @@ export function createSnapshotSender(
     inFlightSnapshot = null;
     onResult(result, snapshot);
     if (result.ok) {
-      backoffMs = MIN_BACKOFF_MS;
+      failureCount = 0;
       sendQueuedSnapshot();
     } else {
       queuedSnapshot ??= snapshot;
       isBackingOff = true;
-      timer.schedule(endBackoff, backoffMs);
-      backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
+      failureCount += 1;
+      timer.schedule(endBackoff, getBackoffDelayMs(failureCount, SEND_BACKOFF));
     }
   }
 
@@ -99,7 +99,7 @@ export function createSnapshotSender(
     },
     resetDelays() {
       isBackingOff = false;
-      backoffMs = MIN_BACKOFF_MS;
+      failureCount = 0;
       lastContext = null;
     },
     checkDeadline: timer.checkDeadline,

@@ -100,12 +100,17 @@ describe('the command', () => {
     );
   }
 
-  it('prints only JSON, and writes the export to its directory', () => {
-    const outputDirectory = join(directory, 'output');
-
-    const { stdout } = runCommand(TRACE, '--export', outputDirectory);
+  it('prints only JSON', () => {
+    const { stdout } = runCommand(TRACE, '--export', directory);
 
     expect(JSON.parse(stdout).activity.distanceM).toBe(1.3);
+  });
+
+  it('writes the export to its directory', () => {
+    const outputDirectory = join(directory, 'output');
+
+    runCommand(TRACE, '--export', outputDirectory);
+
     expect(readdirSync(outputDirectory)).toEqual([expect.stringMatching(/\.zip$/)]);
   });
 

@@ -30,6 +30,13 @@ describe('starting', () => {
     await advanceTime(3_000);
 
     expect(phone.getSamples().map(({ distanceM }) => distanceM)).toEqual([5, 10, 15]);
+  });
+
+  it('logs no error', async () => {
+    const phone = await launchLivePhone();
+
+    await advanceTime(3_000);
+
     expect(phone.services.effects.loggedErrors).toEqual([]);
   });
 

@@ -42,7 +42,7 @@ export function createDeviceRegistry({ services: { clock }, stores }: AccountDat
   const advertisements = createEmitter<string>();
   let publishTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Absolute, so that a change of the phone's clock keeps no device nearby for ever. */
+  /** Absolute, so that a change of the phone's clock keeps no device nearby indefinitely. */
   function getAgeMs(time: number): number {
     return Math.abs(clock.getTime() - time);
   }

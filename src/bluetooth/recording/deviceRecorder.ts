@@ -17,9 +17,9 @@ import {
 const RECONCILE_RETRY_DELAY_MS = 3_000;
 /** How long a device without an open assignment is waited for, to stop its recording. */
 const UNASSIGNED_TIMEOUT_MS = 120_000;
-/** Outlasts the scan of an abandoned attempt, which would otherwise trigger the next for ever. */
+/** Longer than the scan's stop delay, so that an abandoned attempt's scan triggers no new attempt. */
 const ABANDONED_COOLDOWN_MS = 15_000;
-/** A device that leaves a live activity records on until the packet that covers its last second. */
+/** A device that leaves a live activity keeps recording until the packet for its last second. */
 const LAST_PACKET_DELAY_MS = 1_200;
 
 export interface RecorderDependencies {
@@ -30,7 +30,7 @@ export interface RecorderDependencies {
 
 export type DeviceRecorder = ReturnType<typeof createDeviceRecorder>;
 
-/** Keeps one device's connection, recording and link in step with its open assignment. */
+/** Keeps one device's connection, recording and link consistent with its open assignment. */
 export function createDeviceRecorder(
   { account, pool, registry }: RecorderDependencies,
   serial: string,

@@ -4,6 +4,7 @@ import type { AccountData } from '../../store/accountData';
 import type { Activity } from '../../types/activity';
 import type { DeviceKind } from '../../types/device';
 import type { Recording, StartedRecording } from '../../types/recording';
+import type { LiveSample } from '../../types/sample';
 import { getActivityTime } from './activityTime';
 
 /** The live activity of each device that has an open assignment, by serial. */
@@ -28,6 +29,11 @@ export function getHighSpeedThresholdMs({ stores }: AccountData, activityId: str
     throw new Error(`highSpeedThresholdMs of activity ${activityId} is ${thresholdMs}`);
   }
   return thresholdMs;
+}
+
+/** The samples of a leased recording, in order of `ts`. */
+export function getRecordedSamples({ stores }: AccountData, recordingId: number): LiveSample[] {
+  return stores.samples.getState().seriesByRecordingId[recordingId]?.samples ?? [];
 }
 
 export function listUnstoppedRecordings({ stores }: AccountData, serial: string): Recording[] {

@@ -8,17 +8,12 @@ import type {
   CharacteristicAddress,
 } from '../../types/services/bluetooth';
 import type { Unsubscribe } from '../../types/services/platform';
-import {
-  getRecordedSamples,
-  type DeviceDriver,
-  type DeviceIdentity,
-  type SessionOptions,
-  type StreamListener,
-} from '../deviceDriver';
+import type { DeviceDriver, DeviceIdentity, SessionOptions, StreamListener } from '../deviceDriver';
 import {
   addRecording,
   getAssignedActivities,
   getHighSpeedThresholdMs,
+  getRecordedSamples,
   listUnstoppedRecordings,
   markRecordingStarted,
 } from '../recording/deviceRecordings';
@@ -106,7 +101,7 @@ export function createSensorDriver(account: AccountData): DeviceDriver {
   ): Unsubscribe {
     const sampler = getSampler(connection, recording);
 
-    function subscribeTo(
+    function subscribeToMeasurements(
       address: CharacteristicAddress,
       addMeasurement: (bytes: Uint8Array) => LiveSample[],
     ): Unsubscribe | null {
@@ -122,10 +117,10 @@ export function createSensorDriver(account: AccountData): DeviceDriver {
     }
 
     const subscriptions = [
-      subscribeTo(HEART_RATE_CHARACTERISTIC, (bytes) =>
+      subscribeToMeasurements(HEART_RATE_CHARACTERISTIC, (bytes) =>
         sampler.addHeartRate(decodeHeartRate(bytes), clock.getTime()),
       ),
-      subscribeTo(RUNNING_SPEED_CHARACTERISTIC, (bytes) =>
+      subscribeToMeasurements(RUNNING_SPEED_CHARACTERISTIC, (bytes) =>
         sampler.addRunningSpeed(decodeRunningSpeed(bytes), clock.getTime()),
       ),
     ];

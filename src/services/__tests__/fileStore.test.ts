@@ -1,11 +1,11 @@
-import {
-  __resetMockFileSystem as resetFileSystem,
-  FileSystemFile,
-  FileSystemFileHandle,
-} from '../../../node_modules/expo-file-system/mocks/FileSystem';
+import { getExpoModule } from './nativeModules/expoModules';
+
 import { createFileStore } from '../fileStore';
 
-// jest-expo backs the library with its own in-memory native module, which its package does not export.
+// jest-expo backs the library with the library's own in-memory native module.
+const { FileSystemFile, FileSystemFileHandle, __resetMockFileSystem } = getExpoModule('FileSystem');
+// `jest.restoreAllMocks` would remove the implementation from the mock function.
+const resetFileSystem = __resetMockFileSystem.getMockImplementation();
 
 const PATH = 'accounts/owner/activities/first/1.samples';
 const files = createFileStore();

@@ -33,9 +33,9 @@ export function createBleConnector(
 
   /** The library closes a link by device id, so a close that overlaps a new attempt would end it. */
   function runInDeviceQueue<Value>(bleId: string, task: () => Promise<Value>): Promise<Value> {
-    const runSerially = queuesByBleId.get(bleId) ?? pLimit(1);
-    queuesByBleId.set(bleId, runSerially);
-    return runSerially(task);
+    const runExclusive = queuesByBleId.get(bleId) ?? pLimit(1);
+    queuesByBleId.set(bleId, runExclusive);
+    return runExclusive(task);
   }
 
   function closeLink(bleId: string): Promise<void> {

@@ -9,7 +9,7 @@ import type { BleClient } from './bleClient';
 import { hasErrorCode } from './bleValues';
 
 export const DIRECT_CONNECT_TIMEOUT_MS = 4_000;
-export const DISCOVERY_TIMEOUT_MS = 15_000;
+const DISCOVERY_TIMEOUT_MS = 15_000;
 const CLOSE_TIMEOUT_MS = 2_000;
 
 /** The largest MTU that fits one link-layer packet. */

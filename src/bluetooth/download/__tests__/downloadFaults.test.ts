@@ -12,17 +12,17 @@ async function downloadWithFaults({ mtu, durationS, faults }, isAffected) {
   let packetCount = 0;
   const delayedPackets = [];
 
-  function applyFault({ kind, position }, address, bytes) {
+  function applyFault({ kind, byteIndex }, address, bytes) {
     switch (kind) {
       case 'disconnect':
         phone.device.dropConnection();
         return [];
       case 'truncate':
-        return [bytes.subarray(0, position % bytes.length)];
+        return [bytes.subarray(0, byteIndex % bytes.length)];
       case 'corrupt':
         return [
           bytes.map((byte, index) =>
-            index === position % bytes.length ? byte ^ (1 << (position % 7)) : byte,
+            index === byteIndex % bytes.length ? byte ^ (1 << (byteIndex % 7)) : byte,
           ),
         ];
       case 'duplicate':
@@ -57,7 +57,7 @@ function assertAfterFaults({ kinds, maxFaultCount, isAffected = () => true }, as
       fc.record({
         kind: fc.constantFrom(...kinds),
         packetIndex: fc.nat(70),
-        position: fc.nat(255),
+        byteIndex: fc.nat(255),
       }),
       { minLength: 1, maxLength: maxFaultCount, size: 'max' },
     ),

@@ -31,6 +31,13 @@ describe('a download', () => {
     expect(phone.getActivity().downloadFiles).toMatchObject([
       { path: phone.path, bytes: 60_000, complete: true },
     ]);
+  });
+
+  it('clears its progress on completion', async () => {
+    const phone = await launchDownloadPhone();
+
+    await runDownload(phone);
+
     expect(phone.account.downloadManager.store.getState()).toEqual({
       filesByRecordingId: {},
       runsByActivityId: {},
@@ -228,7 +235,7 @@ describe('a failure', () => {
 });
 
 describe('several files', () => {
-  it('does not wait for a dead device', async () => {
+  it('does not wait for an absent device', async () => {
     const phone = await launchDownloadPhone({ serials: [SERIAL, OTHER_SERIAL] });
     phone.device.setInRange(false);
 

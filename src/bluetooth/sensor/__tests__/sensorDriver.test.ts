@@ -105,7 +105,7 @@ it('stops the recording of an absent sensor when the activity ends', async () =>
   expect(phone.getActivity().recordings).toMatchObject([{ stoppedAt: expect.any(Number) }]);
 });
 
-it('does not hold back the downloaded state', async () => {
+it('counts an activity as downloaded without a file from its sensor', async () => {
   const phone = await launchLivePhone([SERIAL, STRAP_SERIAL]);
   await advanceTime(5_000);
   endActivity(phone.account, phone.activityId);

@@ -1,18 +1,17 @@
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { installNativeModule } from '../../__tests__/platforms';
 
 const session = { isPaired: true, isInstalled: true, isReachable: true };
 
 // The methods, event names and error codes of ios/WatchConnectivity.mm.
-const nativeModule = {
+const nativeModule = installNativeModule('WatchConnectivity', {
   getIsPaired: async () => session.isPaired,
   getIsWatchAppInstalled: async () => session.isInstalled,
   getReachability: async () => session.isReachable,
   sendMessage: jest.fn(),
   updateApplicationContext: jest.fn(),
-  addListener() {},
-  removeListeners() {},
-};
-NativeModules.WatchConnectivity = nativeModule;
+});
 
 function createFixture(sessionFields = {}) {
   Object.assign(session, { isPaired: true, isInstalled: true, isReachable: true }, sessionFields);

@@ -1,3 +1,4 @@
+import plist from '@expo/plist';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -18,4 +19,8 @@ export function runCommand(command: string, parameters: string[]): string {
 /** A relative path starts at the repository root. */
 export function readText(...pathSegments: string[]): string {
   return readFileSync(path.resolve(ROOT_DIRECTORY, ...pathSegments), 'utf8');
+}
+
+export function readPropertyList(filePath: string): Record<string, unknown> {
+  return plist.parse(readText(filePath)) as Record<string, unknown>;
 }
