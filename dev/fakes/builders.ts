@@ -1,3 +1,4 @@
+import { buildEmptyLocalData } from '../../src/lib/localChanges';
 import type { Activity } from '../../src/types/activity';
 import type { Assignment } from '../../src/types/assignment';
 import type { Athlete } from '../../src/types/athlete';
@@ -55,12 +56,7 @@ export function buildActivity(fields: Partial<Activity> = {}): Activity {
     cloudState: null,
     isRemovedFromCloud: false,
     highSpeedThresholdMs: 5.5,
-    periods: [],
-    assignments: [],
-    recordings: [],
-    downloadFiles: [],
-    targets: [],
-    alertDismissals: [],
+    ...buildEmptyLocalData(),
     ...fields,
   };
 }

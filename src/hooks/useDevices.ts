@@ -2,11 +2,13 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { findActivityWithDevice } from '../lib/activities';
 import { listDevices } from '../lib/devices';
 import type { Device, DeviceLink } from '../types/device';
 import type { DeviceListing } from '../types/mapping';
 import type { BluetoothAvailability } from '../types/services/bluetooth';
 import { useAccount } from './useAccount';
+import { useLiveActivities } from './useActivities';
 
 export function useDevicesBySerial(): Record<string, Device> {
   return useStore(useAccount().stores.devices, (state) => state.devicesBySerial);
@@ -15,6 +17,14 @@ export function useDevicesBySerial(): Record<string, Device> {
 export function useDeviceListings(): DeviceListing[] {
   const nearbyBySerial = useStore(useAccount().stores.bluetooth, (state) => state.nearbyBySerial);
   return listDevices(useDevicesBySerial(), nearbyBySerial);
+}
+
+/** The devices that are in no live activity. */
+export function useIdleDevices(): DeviceListing[] {
+  const liveActivities = useLiveActivities();
+  return useDeviceListings().filter(
+    ({ serial }) => !findActivityWithDevice(liveActivities, serial),
+  );
 }
 
 export function useBluetoothAvailability(): BluetoothAvailability {

@@ -10,6 +10,6 @@ export function useReopenLiveActivity(): void {
   const [launchActivityId] = useState(isHomeVisible ? liveActivityId : undefined);
 
   useEffect(() => {
-    if (launchActivityId !== undefined) router.push(`/activity/${launchActivityId}`);
+    if (launchActivityId !== undefined) router.navigate(`/activity/${launchActivityId}`);
   }, [launchActivityId]);
 }

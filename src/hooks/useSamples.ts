@@ -48,3 +48,13 @@ export function useSegments(activity: Activity, { assignments }: Participant): S
 export function useActivitySummary(activity: Activity, window: TimeWindow): ActivitySummary {
   return buildActivitySummary(activity, useSeries(activity.recordings), window);
 }
+
+/** True once every device of the activity is known to measure no distance, as heart-rate straps do. */
+export function useIsHeartRateOnly({ recordings }: Activity): boolean {
+  return useStore(
+    useAccount().stores.samples,
+    (state) =>
+      recordings.length > 0 &&
+      recordings.every(({ id }) => state.seriesByRecordingId[id]?.samples[0]?.distanceM === null),
+  );
+}

@@ -1,4 +1,4 @@
-import type { Assignment } from '../types/assignment';
+import type { Assignment, Participant } from '../types/assignment';
 import type { TimeWindow } from '../types/sample';
 import { intersectWindows } from './segments';
 
@@ -32,40 +32,37 @@ function unassignWindow(assignment: Assignment, window: TimeWindow): Assignment[
   return parts.filter(({ startAt, endAt }) => endAt !== startAt);
 }
 
-/** The athlete keeps what they recorded on other devices, except while they wore this one. */
-function assignUnassignedDevice(
+/** The athlete keeps what they recorded on other devices, except during `unassigned`. */
+function assignAthlete(
   assignments: Assignment[],
-  serial: string,
+  unassigned: Assignment[],
   athleteId: string,
 ): Assignment[] {
-  const unassignedWindows = assignments.filter(
-    (assignment) => assignment.serial === serial && assignment.athleteId === null,
-  );
   return assignments.flatMap((assignment) => {
-    if (unassignedWindows.includes(assignment)) return [{ ...assignment, athleteId }];
+    if (unassigned.includes(assignment)) return [{ ...assignment, athleteId }];
     if (assignment.athleteId !== athleteId) return [assignment];
 
     let parts = [assignment];
-    for (const window of unassignedWindows)
-      parts = parts.flatMap((part) => unassignWindow(part, window));
+    for (const window of unassigned) parts = parts.flatMap((part) => unassignWindow(part, window));
     return parts;
   });
 }
 
-/** Credits everything recorded for `wearer` in one activity to `athleteId`, or to nobody if null. */
+/**
+ * Credits what was recorded for `wearer` to `athleteId`, or to nobody if null. `assignments` are
+ * those of one activity; `wearer.assignments` may belong to a concurrent one.
+ */
 export function correctWearer(
   assignments: Assignment[],
-  wearer: Pick<Assignment, 'serial' | 'athleteId'>,
+  wearer: Pick<Participant, 'athleteId' | 'assignments'>,
   athleteId: string | null,
 ): Assignment[] {
   if (athleteId === null) {
     return assignments.map((assignment) =>
-      assignment.serial === wearer.serial && assignment.athleteId === wearer.athleteId
-        ? { ...assignment, athleteId }
-        : assignment,
+      wearer.assignments.includes(assignment) ? { ...assignment, athleteId } : assignment,
     );
   }
   return wearer.athleteId === null
-    ? assignUnassignedDevice(assignments, wearer.serial, athleteId)
+    ? assignAthlete(assignments, wearer.assignments, athleteId)
     : exchangeAthletes(assignments, wearer.athleteId, athleteId);
 }

@@ -38,14 +38,20 @@ export function buildAthleteTombstone(athlete: Athlete, deletedAt: number): Athl
   return changeAthlete(athlete, changes, deletedAt);
 }
 
-export function buildActivityTombstone(activity: Activity, deletedAt: number): Activity {
+export function buildEmptyLocalData() {
   return {
-    ...changeActivity(activity, { name: DELETED_ACTIVITY_NAME, deletedAt }),
     periods: [],
     assignments: [],
     recordings: [],
     downloadFiles: [],
     targets: [],
     alertDismissals: [],
+  };
+}
+
+export function buildActivityTombstone(activity: Activity, deletedAt: number): Activity {
+  return {
+    ...changeActivity(activity, { name: DELETED_ACTIVITY_NAME, deletedAt }),
+    ...buildEmptyLocalData(),
   };
 }

@@ -6,7 +6,7 @@ import { parseNumberInput } from './numbers';
 import { convertToSi, formatQuantity } from './units';
 
 const MAX_TARGET_VALUE = 1_000_000;
-const MIN_THRESHOLD_MS = 1;
+const MIN_THRESHOLD_MS = 1.5;
 const MAX_THRESHOLD_MS = 12;
 
 function buildNumberSchema(locale: string) {

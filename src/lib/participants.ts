@@ -3,7 +3,7 @@ import type { Athlete } from '../types/athlete';
 
 export const DELETED_ATHLETE_NAME = 'Deleted athlete';
 
-export function getParticipantKey(assignment: Assignment): string {
+function getParticipantKey(assignment: Assignment): string {
   return assignment.athleteId ?? assignment.serial;
 }
 

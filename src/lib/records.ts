@@ -10,3 +10,10 @@ export function omitKey<Value>(
   delete copy[key];
   return copy;
 }
+
+export function pickFields<Entity>(
+  entity: Entity,
+  fields: readonly (keyof Entity)[],
+): Partial<Entity> {
+  return Object.fromEntries(fields.map((field) => [field, entity[field]])) as Partial<Entity>;
+}

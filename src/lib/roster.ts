@@ -15,7 +15,7 @@ const BASE_LETTERS: Record<string, string> = {
 };
 
 /** By jersey number, then by name. Athletes without a number come last. */
-export function compareAthletes(first: Athlete, second: Athlete): number {
+function compareAthletes(first: Athlete, second: Athlete): number {
   if (first.jerseyNumber === second.jerseyNumber) return collator.compare(first.name, second.name);
   return (first.jerseyNumber ?? Infinity) - (second.jerseyNumber ?? Infinity);
 }

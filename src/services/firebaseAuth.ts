@@ -1,4 +1,3 @@
-import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
   deleteUser,
@@ -15,6 +14,7 @@ import type { Result } from '../types/result';
 import type { AuthErrorCode, AuthService } from '../types/services/auth';
 import type { Logger } from '../types/services/platform';
 import type { User } from '../types/user';
+import { getFirebaseErrorCode } from './firebaseError';
 
 const ERROR_CODES: Record<string, AuthErrorCode> = {
   'auth/invalid-credential': 'invalid-credential',
@@ -49,7 +49,7 @@ export function createFirebaseAuthService(auth: Auth, logger: Logger): AuthServi
     try {
       return { ok: true, ...(await sendRequest()) };
     } catch (error) {
-      const code = error instanceof FirebaseError ? ERROR_CODES[error.code] : undefined;
+      const code = ERROR_CODES[getFirebaseErrorCode(error) ?? ''];
       if (!code) logger.logError('Firebase Auth request failed', error);
       return { ok: false, code: code ?? 'unknown' };
     }

@@ -2,11 +2,11 @@ import { waitForPendingWrites, type Firestore } from 'firebase/firestore';
 
 import type { CloudResult } from '../types/services/cloud';
 import type { Logger } from '../types/services/platform';
+import { getFirebaseErrorCode } from './firebaseError';
 
-/** `instanceof FirebaseError` is unreliable: a React Native bundle holds two copies of the class. */
 function isTransientError(error: unknown): boolean {
-  if (!(error instanceof Error && 'code' in error)) return false;
-  return error.code !== 'permission-denied' && error.code !== 'invalid-argument';
+  const code = getFirebaseErrorCode(error);
+  return code !== null && code !== 'permission-denied' && code !== 'invalid-argument';
 }
 
 /** Runs SDK calls and reports their errors as results. */

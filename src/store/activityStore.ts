@@ -8,7 +8,7 @@ import type { RowStorage } from '../storage/rowStorage';
 import { activitySchema, type Activity } from '../types/activity';
 import { buildPersistOptions } from './persistOptions';
 
-export interface ActivityStoreState {
+interface ActivityStoreState {
   /** Includes tombstones. */
   activitiesById: Record<string, Activity>;
   saveActivities: (activities: Activity[]) => void;

@@ -7,7 +7,7 @@ import type { RowStorage } from '../storage/rowStorage';
 import { athleteSchema, type Athlete } from '../types/athlete';
 import { buildPersistOptions } from './persistOptions';
 
-export interface AthleteStoreState {
+interface AthleteStoreState {
   /** Includes tombstones. */
   athletesById: Record<string, Athlete>;
   saveAthletes: (athletes: Athlete[]) => void;

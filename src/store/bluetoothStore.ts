@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { DeviceLink, NearbyDevice } from '../types/device';
 import type { BluetoothAvailability } from '../types/services/bluetooth';
 
-export interface BluetoothStoreState {
+interface BluetoothStoreState {
   availability: BluetoothAvailability;
   /** Null while no scan is running. */
   scanStartedAt: number | null;

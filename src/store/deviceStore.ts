@@ -7,7 +7,7 @@ import type { RowStorage } from '../storage/rowStorage';
 import { deviceSchema, type Device } from '../types/device';
 import { buildPersistOptions } from './persistOptions';
 
-export interface DeviceStoreState {
+interface DeviceStoreState {
   /** Known devices: those that the user has mapped or used in an activity. */
   devicesBySerial: Record<string, Device>;
   saveDevices: (devices: Device[]) => void;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileProgress } from '../types/downloadFile';
 
-export interface DownloadStoreState {
+interface DownloadStoreState {
   /**
    * Incomplete files whose download has been started, also before an app restart. A complete file
    * has no entry: it is read from `Activity.downloadFiles`.

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ActivityDraft } from '../types/activity';
 
-export interface DraftStoreState {
+interface DraftStoreState {
   draft: ActivityDraft;
   updateDraft: (changes: Partial<ActivityDraft>) => void;
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { omitKey } from '../lib/records';
 import type { SampleSeries } from '../types/sample';
 
-export interface SampleStoreState {
+interface SampleStoreState {
   /** The recordings that are in memory; `SampleRepository` loads and evicts them. */
   seriesByRecordingId: Record<number, SampleSeries>;
   setSeries: (recordingId: number, series: SampleSeries) => void;

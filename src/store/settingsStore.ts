@@ -16,7 +16,7 @@ export const DEFAULT_SETTINGS: Settings = {
   lastSyncedAt: null,
 };
 
-export interface SettingsStoreState {
+interface SettingsStoreState {
   settings: Settings;
   updateSettings: (changes: Partial<Settings>) => void;
 }

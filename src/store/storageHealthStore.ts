@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface StorageHealth {
+interface StorageHealth {
   hasUnsavedRows: boolean;
   hasUnsavedSamples: boolean;
   hasUnreadableData: boolean;

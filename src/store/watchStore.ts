@@ -5,7 +5,7 @@ import type { WatchErrorCode, WatchKind } from '../types/services/watch';
 /** The result of the latest send; `checking` while there is no recent result. */
 export type WatchStatus = 'checking' | 'connected' | WatchErrorCode;
 
-export interface WatchStoreState {
+interface WatchStoreState {
   kind: WatchKind;
   status: WatchStatus;
   lastAcknowledgedAt: number | null;

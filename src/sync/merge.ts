@@ -1,4 +1,6 @@
 import { isOriginalActivity } from '../lib/activities';
+import { buildEmptyLocalData } from '../lib/localChanges';
+import { pickFields } from '../lib/records';
 import type { Activity } from '../types/activity';
 import type { Athlete } from '../types/athlete';
 import type { CloudActivity, CloudAthlete, CloudPeriod } from '../types/cloudDocuments';
@@ -24,10 +26,6 @@ export function hasEqualJson(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
-function pickFields<Entity>(entity: Entity, fields: readonly (keyof Entity)[]): Partial<Entity> {
-  return Object.fromEntries(fields.map((field) => [field, entity[field]])) as Partial<Entity>;
-}
-
 /** Reapplies the local changes that `remote` lacks. A deletion on either side wins. */
 export function mergeAthlete(local: Athlete | undefined, remote: CloudAthlete): Athlete {
   if (local && remote.revision <= local.revision) return local;
@@ -46,12 +44,7 @@ function buildActivityCopy({ state, ...fields }: CloudActivity): Activity {
     cloudState: state,
     isRemovedFromCloud: false,
     highSpeedThresholdMs: null,
-    periods: [],
-    assignments: [],
-    recordings: [],
-    downloadFiles: [],
-    targets: [],
-    alertDismissals: [],
+    ...buildEmptyLocalData(),
   };
 }
 

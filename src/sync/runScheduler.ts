@@ -7,7 +7,7 @@ import type { SyncContext } from './syncContext';
 
 export const SYNC_BACKOFF = { initialDelayMs: 4_000, maxDelayMs: 120_000 };
 
-export interface RunScheduler {
+interface RunScheduler {
   /**
    * Starts a run, or schedules one more after the run in progress. Resolves when no run is left:
    * true if every attempted record was accepted.

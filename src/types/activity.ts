@@ -6,7 +6,7 @@ import { periodSchema } from './period';
 import { recordingSchema } from './recording';
 import { alertDismissalSchema, targetSchema, type Target } from './target';
 
-export const activityTypeSchema = z.enum(['training', 'rehab', 'match']);
+const activityTypeSchema = z.enum(['training', 'rehab', 'match']);
 export type ActivityType = z.infer<typeof activityTypeSchema>;
 
 export const activityStateSchema = z.enum(['draft', 'live', 'ended', 'downloaded', 'synced']);

@@ -117,6 +117,17 @@ it('returns to Sign-in after deleting the account', async () => {
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
+it('does not offer Cancel once the deletion has started', async () => {
+  const { services } = await renderApp({ url: '/settings' });
+  await pressButton('Delete account');
+  await enterText('Password', TEST_PASSWORD);
+  services.auth.stallNextRequest();
+
+  await pressButton('Delete permanently');
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
 it('restores sync after the user signs in again', async () => {
   const { services } = await renderApp();
   await act(async () => services.auth.setUserId(null));

@@ -154,7 +154,7 @@ describe('cards', () => {
 });
 
 describe('a tracker beside a heart-rate strap', () => {
-  async function renderMixedActivity() {
+  async function renderStrapActivity(deviceSerials = ['LL-1041', STRAP_SERIAL]) {
     await renderApp({
       arrange(account) {
         account.stores.devices.getState().saveDevices([
@@ -165,22 +165,28 @@ describe('a tracker beside a heart-rate strap', () => {
             name: 'HR Strap 52A1',
           }),
         ]);
-        return `/activity/${startSquadActivity(account, 1, { deviceSerials: ['LL-1041', STRAP_SERIAL], targets: [buildTarget()] })}`;
+        return `/activity/${startSquadActivity(account, 1, { deviceSerials, targets: [buildTarget()] })}`;
       },
     });
     await advanceTime(5_000);
   }
 
   it('shows a dash and no target for the distance of the strap', async () => {
-    await renderMixedActivity();
+    await renderStrapActivity();
 
     expect(screen.getByRole('button', { name: 'HR Strap 52A1' })).toHaveTextContent(
       'HR Strap 52A1—Not measured',
     );
   });
 
+  it('opens on heart rate when the strap is the only device', async () => {
+    await renderStrapActivity([STRAP_SERIAL]);
+
+    expect(screen.getByRole('tab', { name: 'Heart rate' })).toBeSelected();
+  });
+
   it('shows the heart rate of both devices', async () => {
-    await renderMixedActivity();
+    await renderStrapActivity();
 
     await pressControl('tab', 'Heart rate');
 
@@ -202,6 +208,19 @@ describe('devices', () => {
       athleteId: 'amara',
       endAt: null,
     });
+  });
+
+  it('asks before replacing a device with that of another athlete', async () => {
+    await renderApp({
+      arrange: (account) =>
+        `/activity/${startSquadActivity(account, 2, { deviceSerials: ['LL-1041'] })}`,
+    });
+
+    await pressButton('Add or remove devices');
+    await pressButton('Replace LL-1041');
+    await pressButton('LL-1042');
+
+    expect(await screen.findByText('Move from Jonas Weber?')).toBeOnTheScreen();
   });
 
   it('exchanges the totals when a re-map from a card applies to the whole activity', async () => {

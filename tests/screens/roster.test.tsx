@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { buildAthlete } from '../../dev/fakes/builders';
+import { updateAthlete } from '../../src/actions/athletes/editAthlete';
 import { advanceTime, enterText, getCard, pressButton, renderApp } from '../support/renderApp';
 import { addSquad, getMapping, recordActivity } from '../support/squad';
 
@@ -73,6 +74,18 @@ describe('Athletes', () => {
     await pressButton('Save athlete');
 
     expect(screen.getByRole('heading', { name: 'Amara Obi' })).toBeOnTheScreen();
+  });
+
+  it('keeps a change that arrives while the form is open', async () => {
+    const { account } = await renderWithSquad('/athlete/amara');
+    await pressButton('Athlete options');
+    await pressButton('Edit athlete');
+    await enterText('Name', 'Amara Obi');
+    await act(async () => updateAthlete(account, 'amara', { position: 'Winger' }));
+
+    await pressButton('Save athlete');
+
+    expect(screen.getByText('No. 4 · Winger')).toBeOnTheScreen();
   });
 
   it('removes a deleted athlete from the list', async () => {

@@ -42,6 +42,15 @@ describe('Targets', () => {
     expect(getSettings(account).defaultTargets).toMatchObject([{ value: 914.4 }]);
   });
 
+  it('names the target that a new one would replace', async () => {
+    await renderApp({ url: '/targets/default' });
+    await addGroupTarget('3000');
+
+    await pressButton('Add group target');
+
+    expect(await screen.findByText(/This replaces “at least 3,000 m”/)).toBeOnTheScreen();
+  });
+
   it('removes a target', async () => {
     const { account } = await renderApp({ url: '/targets/default' });
     await addGroupTarget('3000');

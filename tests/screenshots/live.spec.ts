@@ -115,6 +115,7 @@ defineScenario('small activities', async (page, captureScreen) => {
   await advanceTime(page, 4);
   await captureScreen('live-solo-limit', 'over the speed limit');
   await pressButton(page, 'Dismiss');
+  await toggleSimulator(page, 'LL-1044: Sprint');
   await toggleSimulator(page, 'LL-1045: GPS fix');
   for (const [index, device] of [/^LL-1045 M/, /^HR Strap 52A1 F/, /^LL-1049 F/].entries()) {
     await pressButton(page, 'Add or remove devices');

@@ -72,6 +72,7 @@ defineScenario('devices', async (page, captureScreen) => {
   await pressButton(page, 'Power off');
   await captureScreen('device-power-off', 'hasn’t been downloaded');
   await pressButton(page, 'Cancel');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await page.getByRole('button', { name: 'Options for HR Strap' }).scrollIntoViewIfNeeded();
   await captureScreen('devices-new-nearby', 'New nearby');
   await pressButton(page, 'Device map');

@@ -14,7 +14,7 @@ const PHONES = [
   { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
 ];
 
-export const LONG_ATHLETE_NAME = 'Maximiliana Featherstonehaugh-Olatunjiye';
+const LONG_ATHLETE_NAME = 'Maximiliana Featherstonehaugh-Olatunjiye';
 export const LONG_ACTIVITY_NAME = 'Return-to-play conditioning with the under-21 reserve squad';
 export const LONG_NAME_SQUAD = SQUAD.map((member) =>
   member.id === 'mei' ? { ...member, name: LONG_ATHLETE_NAME } : member,

@@ -193,6 +193,20 @@ describe('100 s into a live activity at 5 m/s and 1 m/s', () => {
     expect(await readFinalDistances()).toEqual({ amara: 1_100, jonas: 300 });
   });
 
+  it('does not credit an athlete twice after naming them in a concurrent activity', async () => {
+    startActivity(account, {
+      name: 'Rehab',
+      type: 'rehab',
+      deviceSerials: ['LL-1049'],
+      targets: [],
+    });
+    await jest.advanceTimersByTimeAsync(100_000);
+
+    mapDevice(account, { serial: 'LL-1049', athleteId: 'amara', scope: 'wholeActivity' });
+
+    expect(await readFinalDistances()).toMatchObject({ amara: 500 });
+  });
+
   it('keeps the past samples of a deleted athlete and continues the device unassigned', async () => {
     deleteAthlete(account, 'amara');
 

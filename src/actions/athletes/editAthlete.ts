@@ -24,7 +24,7 @@ export function addAthlete({ services, stores, user }: AccountData, fields: Athl
 export function updateAthlete(
   { services, stores }: AccountData,
   athleteId: string,
-  fields: AthleteFields,
+  fields: Partial<AthleteFields>,
 ): void {
   const { athletesById, saveAthletes } = stores.athletes.getState();
   const athlete = athletesById[athleteId];

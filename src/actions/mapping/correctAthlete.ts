@@ -14,7 +14,7 @@ export function correctAthlete(
     if (!participant || activity.endedAt === null) return activity;
     return {
       ...activity,
-      assignments: correctWearer(activity.assignments, participant.lastAssignment, athleteId),
+      assignments: correctWearer(activity.assignments, participant, athleteId),
     };
   });
 }

@@ -1,8 +1,10 @@
+import { findActivityWithDevice } from '../../lib/activities';
 import { correctWearer } from '../../lib/assignmentCorrection';
 import { findMappedDevice } from '../../lib/devices';
 import type { AccountData } from '../../store/accountData';
 import type { DeviceMapping } from '../../types/mapping';
 import type { Result } from '../../types/result';
+import { getLiveActivities } from '../activities/activityQueries';
 import { rememberDevice } from '../devices/rememberDevice';
 import { applyMappingChanges, isDeviceLive, isOnRoster, type MappingUndo } from './mappingChanges';
 import { replaceDevice } from './replaceDevice';
@@ -40,17 +42,17 @@ export function mapDevice(account: AccountData, request: MappingRequest): Mappin
     account.stores.devices.getState().devicesBySerial,
     athleteId,
   );
-  const isLive = isDeviceLive(account, serial);
+  const liveActivity = findActivityWithDevice(getLiveActivities(account), serial);
   const isReleasedDeviceLive =
     releasedDevice !== undefined && isDeviceLive(account, releasedDevice.serial);
 
   // An athlete who moves to a device outside their live activity takes it into the activity.
-  if (isReleasedDeviceLive && !isLive && conflictResolution !== 'swap') {
+  if (isReleasedDeviceLive && !liveActivity && conflictResolution !== 'swap') {
     if (scope !== 'fromNow') return { ok: false, code: 'confirm-replace' };
     replaceDevice(account, releasedDevice.serial, serial);
     return { ok: true, undo: null };
   }
-  if ((isLive || isReleasedDeviceLive) && !scope) return { ok: false, code: 'choose-scope' };
+  if ((liveActivity || isReleasedDeviceLive) && !scope) return { ok: false, code: 'choose-scope' };
 
   const isCorrection = scope === 'wholeActivity';
   const changes: DeviceMapping = { [serial]: athleteId };
@@ -59,10 +61,14 @@ export function mapDevice(account: AccountData, request: MappingRequest): Mappin
     const isSwap = conflictResolution === 'swap' || (isCorrection && isReleasedDeviceLive);
     changes[releasedDevice.serial] = isSwap ? previousAthleteId : null;
   }
+  const wearer = {
+    athleteId: previousAthleteId,
+    assignments: (liveActivity?.assignments ?? []).filter(
+      (assignment) => assignment.serial === serial && assignment.athleteId === previousAthleteId,
+    ),
+  };
   const undo = applyMappingChanges(account, changes, (assignments) =>
-    isCorrection
-      ? correctWearer(assignments, { serial, athleteId: previousAthleteId }, athleteId)
-      : assignments,
+    isCorrection ? correctWearer(assignments, wearer, athleteId) : assignments,
   );
   return { ok: true, undo };
 }

@@ -39,7 +39,7 @@ export default function AthletesRoute() {
       ) : (
         <AthleteList
           athletes={roster}
-          onSelect={(athleteId) => router.push(`/athlete/${athleteId}`)}
+          onSelect={(athleteId) => router.navigate(`/athlete/${athleteId}`)}
         />
       )}
       {isAdding && <AthleteFormSheet onClose={() => setIsAdding(false)} />}

@@ -26,7 +26,7 @@ export default function DevicesRoute() {
             icon="link-2"
             variant="secondary"
             isCompact
-            onPress={() => router.push('/device-map')}
+            onPress={() => router.navigate('/device-map')}
           />
         ),
       }}

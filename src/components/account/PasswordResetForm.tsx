@@ -4,18 +4,19 @@ import { useForm } from 'react-hook-form';
 
 import { requestPasswordReset } from '../../actions/session/signIn';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useNavigateBack } from '../../hooks/useNavigateBack';
 import { passwordResetFormSchema } from '../../lib/accountForms';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/Field';
 import { Column, layoutStyles } from '../ui/Layout';
-import { navigateBack } from '../ui/PageHeader';
 import { StatePanel } from '../ui/StatePanel';
 import { EmailField } from './CredentialFields';
 import { useSessionRequest } from './useSessionRequest';
 
 export function PasswordResetForm({ initialEmail }: { initialEmail: string }) {
   const runtime = useRuntime();
+  const navigateBack = useNavigateBack();
   const [recipient, setRecipient] = useState<string | null>(null);
   const { runRequest, isPending, errorMessage } = useSessionRequest();
   const { control, handleSubmit } = useForm({

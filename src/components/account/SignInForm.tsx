@@ -41,10 +41,10 @@ export function SignInForm() {
         <TextButton
           label="Forgot password?"
           onPress={() =>
-            router.push({ pathname: '/reset-password', params: { email: getValues('email') } })
+            router.navigate({ pathname: '/reset-password', params: { email: getValues('email') } })
           }
         />
-        <TextButton label="Create account" onPress={() => router.push('/create-account')} />
+        <TextButton label="Create account" onPress={() => router.navigate('/create-account')} />
       </Row>
     </Column>
   );

@@ -58,7 +58,7 @@ export function ActivityRow({ activity, now }: ActivityRowProps) {
       title={activity.name}
       subtitle={subtitle}
       trailing={<Badge {...getActivityBadge(activity, installationId)} />}
-      onPress={() => router.push(`/activity/${activity.id}`)}
+      onPress={() => router.navigate(`/activity/${activity.id}`)}
     />
   );
 }

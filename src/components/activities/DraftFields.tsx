@@ -39,7 +39,7 @@ export function DraftFields({ draft }: { draft: ActivityDraft }) {
         subtitle={describeTargetCounts(draft.targets)}
         leading={<IconTile icon="target" />}
         hasChevron
-        onPress={() => router.push('/targets/draft')}
+        onPress={() => router.navigate('/targets/draft')}
       />
     </>
   );

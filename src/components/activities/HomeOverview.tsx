@@ -50,7 +50,7 @@ export function HomeOverview({ activities, now }: HomeOverviewProps) {
       {recentActivities.length > 0 && (
         <SectionHeading
           title="Recent activities"
-          action={{ label: 'See all', onPress: () => router.push('/activities') }}
+          action={{ label: 'See all', onPress: () => router.navigate('/activities') }}
         />
       )}
       {recentActivities.map((activity) => (

@@ -25,7 +25,7 @@ export function LiveActivityCard({ activity }: { activity: Activity }) {
   const period = findOpenPeriod(activity.periods);
 
   return (
-    <Card variant="hero" onPress={() => router.push(`/activity/${activity.id}`)}>
+    <Card variant="hero" onPress={() => router.navigate(`/activity/${activity.id}`)}>
       <Row style={layoutStyles.spaceBetween}>
         <AppText variant="overline" color="heroHighlight">
           ● Live now

@@ -11,7 +11,7 @@ export function useStartAction(): ButtonProps {
     icon: 'play',
     onPress() {
       prepareNewDraft(account);
-      router.push('/activity/new');
+      router.navigate('/activity/new');
     },
   };
 }

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { addAthlete, updateAthlete } from '../../actions/athletes/editAthlete';
 import { useAccount } from '../../hooks/useAccount';
 import { athleteFormSchema, type AthleteFields } from '../../lib/athleteForm';
+import { pickFields } from '../../lib/records';
 import type { Athlete } from '../../types/athlete';
 import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
@@ -23,7 +24,7 @@ export function AthleteFormSheet({
   onClose,
 }: AthleteFormSheetProps) {
   const account = useAccount();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getFieldState } = useForm({
     resolver: zodResolver(athleteFormSchema),
     defaultValues: {
       name: athlete?.name ?? initialName,
@@ -34,7 +35,11 @@ export function AthleteFormSheet({
 
   function saveAthlete(fields: AthleteFields): void {
     onClose();
-    if (athlete) return updateAthlete(account, athlete.id, fields);
+    // Another phone may have changed the other fields while the form was open.
+    const editedFields = athleteFormSchema
+      .keyof()
+      .options.filter((name) => getFieldState(name).isDirty);
+    if (athlete) return updateAthlete(account, athlete.id, pickFields(fields, editedFields));
     const athleteId = addAthlete(account, fields);
     onAdd?.(athleteId);
   }

@@ -2,14 +2,15 @@ import { useState } from 'react';
 
 import { deleteAthlete } from '../../actions/athletes/editAthlete';
 import { useAccount } from '../../hooks/useAccount';
+import { useNavigateBack } from '../../hooks/useNavigateBack';
 import type { Athlete } from '../../types/athlete';
 import { Dialog } from '../ui/Dialog';
 import { MenuButton } from '../ui/MenuButton';
-import { navigateBack } from '../ui/PageHeader';
 import { AthleteFormSheet } from './AthleteFormSheet';
 
 export function AthleteMenu({ athlete }: { athlete: Athlete }) {
   const account = useAccount();
+  const navigateBack = useNavigateBack();
   const [overlay, setOverlay] = useState<'edit' | 'delete' | null>(null);
   const closeOverlay = () => setOverlay(null);
 

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { addDevice } from '../../actions/activities/activityDevices';
-import { useAccount } from '../../hooks/useAccount';
 import { useParticipantData } from '../../hooks/useParticipantData';
 import { MAX_DEVICE_COUNT } from '../../lib/activities';
 import { listActiveParticipants } from '../../lib/participants';
@@ -13,9 +11,9 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { IconTile, JerseyTile } from '../ui/Tile';
+import { AddDeviceFlow } from './AddDeviceFlow';
 import { AssignmentMenu, type AssignmentMenuStep } from './AssignmentMenu';
 import { getCardStatus } from './cardStatus';
-import { IdleDeviceSheet } from './IdleDeviceSheet';
 
 interface ParticipantRowProps {
   activity: Activity;
@@ -59,7 +57,6 @@ interface ActivityDevicesSheetProps {
 }
 
 export function ActivityDevicesSheet({ activity, onClose }: ActivityDevicesSheetProps) {
-  const account = useAccount();
   const [isAdding, setIsAdding] = useState(false);
   const [menu, setMenu] = useState<{
     assignment: Assignment;
@@ -67,14 +64,7 @@ export function ActivityDevicesSheet({ activity, onClose }: ActivityDevicesSheet
   } | null>(null);
 
   if (menu) return <AssignmentMenu activityId={activity.id} {...menu} onClose={onClose} />;
-  if (isAdding)
-    return (
-      <IdleDeviceSheet
-        title="Add device"
-        onSelect={(serial) => addDevice(account, activity.id, serial)}
-        onClose={onClose}
-      />
-    );
+  if (isAdding) return <AddDeviceFlow activityId={activity.id} onClose={onClose} />;
 
   return (
     <BottomSheet

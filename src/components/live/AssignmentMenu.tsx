@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { removeDevice } from '../../actions/activities/activityDevices';
-import { replaceDevice } from '../../actions/mapping/replaceDevice';
 import { useAccount } from '../../hooks/useAccount';
 import { useAthlete } from '../../hooks/useAthletes';
 import { useDeviceLink } from '../../hooks/useDevices';
@@ -11,7 +10,7 @@ import { AthleteChoiceFlow } from '../mapping/AthleteChoiceFlow';
 import { Dialog } from '../ui/Dialog';
 import { MenuSheet } from '../ui/MenuSheet';
 import { useShowToast } from '../ui/Toast';
-import { IdleDeviceSheet } from './IdleDeviceSheet';
+import { ReplaceDeviceFlow } from './ReplaceDeviceFlow';
 
 export type AssignmentMenuStep = 'menu' | 'map' | 'replace' | 'remove' | 'takeOver';
 
@@ -59,10 +58,9 @@ export function AssignmentMenu({
       );
     case 'replace':
       return (
-        <IdleDeviceSheet
-          title={`Replace ${deviceName}`}
-          subtitle={athlete && `${athlete.name} keeps their totals and targets.`}
-          onSelect={(spareSerial) => replaceDevice(account, serial, spareSerial)}
+        <ReplaceDeviceFlow
+          assignment={assignment}
+          onAssignAthlete={() => setStep('map')}
           onClose={onClose}
         />
       );

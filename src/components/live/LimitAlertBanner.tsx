@@ -10,16 +10,18 @@ import { getWearerLabel } from '../../lib/participants';
 import type { Activity } from '../../types/activity';
 import { describeTargetOutcome } from '../targets/targetText';
 import { Banner } from '../ui/Banner';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 function LimitAlertBanner({ activity }: { activity: Activity }) {
   const account = useAccount();
   const format = useDisplayFormat();
   const athletesById = useAthletesById();
   const [alert, ...otherAlerts] = listLimitAlerts(activity, useSeries(activity.recordings));
+  const name = alert && getWearerLabel(alert.participant.lastAssignment, athletesById).name;
+  useAnnouncement(name && `${name} is over a limit`);
   if (!alert) return null;
 
   const { participant, target } = alert;
-  const { name } = getWearerLabel(participant.lastAssignment, athletesById);
   const metricLabel = METRIC_DEFINITIONS[target.metric].label.toLowerCase();
   const suffix = otherAlerts.length > 0 ? ` (+${otherAlerts.length} more)` : '';
   return (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsHeartRateOnly } from '../../hooks/useSamples';
 import { listActiveParticipants } from '../../lib/participants';
 import { listVisiblePeriods } from '../../lib/periods';
 import { findEffectiveTarget } from '../../lib/targets';
@@ -26,7 +27,9 @@ import { SoloView } from './SoloView';
 export function LivePage({ activity }: { activity: Activity }) {
   const participants = listActiveParticipants(activity.assignments);
   const soloParticipant = participants.length === 1 ? participants[0] : undefined;
-  const [metric, setMetric] = useState<Metric>(soloParticipant ? 'speed' : 'distance');
+  const motionMetric = soloParticipant ? 'speed' : 'distance';
+  const defaultMetric = useIsHeartRateOnly(activity) ? 'heartRate' : motionMetric;
+  const [metric = defaultMetric, setMetric] = useState<Metric>();
   const [scope, setScope] = useState<LiveScope>('activity');
   const [isManagingDevices, setIsManagingDevices] = useState(false);
   const [menuAssignment, setMenuAssignment] = useState<Assignment | null>(null);
@@ -47,7 +50,7 @@ export function LivePage({ activity }: { activity: Activity }) {
             <IconButton
               icon="target"
               label="Targets"
-              onPress={() => router.push(`/targets/${activity.id}`)}
+              onPress={() => router.navigate(`/targets/${activity.id}`)}
             />
             <IconButton
               icon="user-plus"

@@ -14,7 +14,8 @@ interface MappingQuestionDialogProps {
 function describeCorrection(deviceName?: string, previousName?: string, newName?: string): string {
   if (previousName && newName)
     return `${previousName} and ${newName} wore each other’s devices, so their numbers are exchanged`;
-  if (newName) return `${newName} also gets what ${deviceName} has recorded so far`;
+  if (newName)
+    return `${newName} gets what ${deviceName} has recorded, in place of any other device’s numbers for that time`;
   return `${previousName} never wore ${deviceName} and loses its numbers`;
 }
 

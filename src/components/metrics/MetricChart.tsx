@@ -56,7 +56,11 @@ export function MetricChart({ metric, values, target, timeLabels }: MetricChartP
   const axisWidth =
     Math.max(...axisLabels.map(({ length }) => length)) * AXIS_CHARACTER_WIDTH + SPACING.md;
   const plotWidth = Math.max(1, width - axisWidth);
-  const data = values.map((value) => ({ value: convertValue(value ?? 0) }));
+  // Without `labelComponent` the library mounts an empty text view for every point.
+  const data = values.map((value) => ({
+    value: convertValue(value ?? 0),
+    labelComponent: () => null,
+  }));
   const targetColor = target?.direction === 'max' ? palette.danger : palette.success;
 
   return (

@@ -9,6 +9,7 @@ import type { Target } from '../../types/target';
 import { MetricChart } from './MetricChart';
 
 const RECENT_DURATION_MS = 120_000;
+const MAX_SAMPLE_AGE_MS = 2_000;
 
 interface ParticipantChartProps {
   activity: Activity;
@@ -27,16 +28,16 @@ export function ParticipantChart({
   window,
 }: ParticipantChartProps) {
   const activityTime = useActivityTime(activity);
-  const endAt =
-    window?.endAt ??
-    activity.endedAt ??
-    Math.max(activityTime, findLatestSample(segments)?.ts ?? 0);
+  const latestTs = findLatestSample(segments)?.ts ?? 0;
+  // Following the samples while they arrive, and not also the clock, redraws once a second.
+  const currentTime = activityTime - latestTs < MAX_SAMPLE_AGE_MS ? latestTs : activityTime;
+  const endAt = window?.endAt ?? currentTime;
   const startAt = Math.min(window?.startAt ?? endAt - RECENT_DURATION_MS, endAt);
   const timeLabels = window
     ? [startAt, (startAt + endAt) / 2, endAt].map((time) =>
         formatDuration(time - activity.startedAt),
       )
-    : ['−2 min', '−1 min', activity.endedAt === null ? 'Now' : 'End'];
+    : ['−2 min', '−1 min', 'Now'];
   const values = buildChartValues(
     segments,
     metric,

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { deletePeriod } from '../../actions/periods/editPeriod';
 import { useAccount } from '../../hooks/useAccount';
+import { useNavigateBack } from '../../hooks/useNavigateBack';
 import type { Activity } from '../../types/activity';
 import type { Period } from '../../types/period';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { layoutStyles } from '../ui/Layout';
-import { navigateBack } from '../ui/PageHeader';
 import { PeriodFormSheet } from './PeriodFormSheet';
 
 interface PeriodActionsProps {
@@ -17,6 +17,7 @@ interface PeriodActionsProps {
 
 export function PeriodActions({ activity, period }: PeriodActionsProps) {
   const account = useAccount();
+  const navigateBack = useNavigateBack();
   const [overlay, setOverlay] = useState<'edit' | 'delete' | null>(null);
 
   function confirmDeletion(): void {

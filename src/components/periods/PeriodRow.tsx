@@ -41,7 +41,7 @@ export function PeriodRow({ activity, period }: PeriodRowProps) {
       }
       controls={failureReason && <RetryPeriodButton period={period} />}
       hasChevron={!failureReason}
-      onPress={() => router.push(`/activity/${activity.id}/period/${period.id}`)}
+      onPress={() => router.navigate(`/activity/${activity.id}/period/${period.id}`)}
     >
       {failureReason && (
         <AppText

@@ -45,9 +45,9 @@ export function PlayerChartCard({
     data,
   );
   const { isCumulative } = METRIC_DEFINITIONS[metric];
-  const showsPeak = !isCumulative && (range !== 'recent' || data.latestSample === null);
+  const showsPeak = !isCumulative && range !== 'recent';
   const choices = [
-    { value: 'recent', label: 'Last 2 min' },
+    ...(data.signalState === 'inactive' ? [] : [{ value: 'recent', label: 'Last 2 min' }]),
     { value: 'activity', label: 'Whole activity' },
     ...periods.map(({ id, name }) => ({ value: id, label: name })),
   ];

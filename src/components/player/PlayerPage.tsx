@@ -26,7 +26,8 @@ export function PlayerPage({ activity, participant }: Omit<PlayerSectionProps, '
   const { lastAssignment } = participant;
   const isActive = lastAssignment.endAt === null;
   const device = useDevicesBySerial()[lastAssignment.serial];
-  const [range, setRange] = useState(isActive ? 'recent' : 'activity');
+  const [selectedRange, setSelectedRange] = useState('recent');
+  const range = selectedRange === 'recent' && !isActive ? 'activity' : selectedRange;
   const [menuStep, setMenuStep] = useState<AssignmentMenuStep | null>(null);
   const section = { activity, participant, data };
   const batteryPct = data.link?.batteryPct ?? null;
@@ -69,9 +70,9 @@ export function PlayerPage({ activity, participant }: Omit<PlayerSectionProps, '
             buildQuantityStat('Work rate', 'workRate', metresPerMinute, format),
           ]}
         />
-        <PlayerChartCard {...section} range={range} onRangeChange={setRange} />
+        <PlayerChartCard {...section} range={range} onRangeChange={setSelectedRange} />
         <PlayerTargets {...section} />
-        <PlayerPeriods {...section} onSelect={setRange} />
+        <PlayerPeriods {...section} onSelect={setSelectedRange} />
       </SampleGate>
       {menuStep && (
         <AssignmentMenu

@@ -23,7 +23,7 @@ export function PlayerTargets({ activity, participant, data }: PlayerSectionProp
         action={{
           label: 'Edit',
           accessibilityLabel: 'Edit targets',
-          onPress: () => router.push(`/targets/${activity.id}`),
+          onPress: () => router.navigate(`/targets/${activity.id}`),
         }}
       />
       {targets.map((target) => {

@@ -4,7 +4,7 @@ import type { Activity } from '../../types/activity';
 import type { Participant } from '../../types/assignment';
 
 export function openPlayerDetail(activity: Activity, participant: Participant): void {
-  router.push({
+  router.navigate({
     pathname: '/activity/[activityId]/player/[participantKey]',
     params: { activityId: activity.id, participantKey: participant.key },
   });

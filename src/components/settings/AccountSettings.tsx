@@ -22,7 +22,7 @@ function AccountDetailsSheet({ onClose }: { onClose: () => void }) {
 
   function openPasswordReset(): void {
     onClose();
-    router.push({ pathname: '/reset-password', params: { email } });
+    router.navigate({ pathname: '/reset-password', params: { email } });
   }
 
   return (
@@ -92,7 +92,7 @@ export function AccountSettings() {
         leading={<Icon name="upload-cloud" />}
         trailing={<Badge {...syncBadge} />}
         hasChevron
-        onPress={() => router.push('/cloud-sync')}
+        onPress={() => router.navigate('/cloud-sync')}
       />
       <ListRow
         title="Sign out"

@@ -50,7 +50,7 @@ export function PreferenceSettings() {
         title="Default targets"
         value={describeTargetCounts(defaultTargets)}
         hasChevron
-        onPress={() => router.push('/targets/default')}
+        onPress={() => router.navigate('/targets/default')}
       />
       <ListRow
         title="Appearance"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { deleteActivity, renameActivity } from '../../actions/activities/editActivity';
 import { useAccount } from '../../hooks/useAccount';
+import { useNavigateBack } from '../../hooks/useNavigateBack';
 import { isOriginalActivity } from '../../lib/activities';
 import { activityNameSchema } from '../../lib/names';
 import type { Activity } from '../../types/activity';
@@ -9,7 +10,6 @@ import { Dialog } from '../ui/Dialog';
 import { MenuButton } from '../ui/MenuButton';
 import type { MenuItem } from '../ui/MenuSheet';
 import { NameSheet } from '../ui/NameSheet';
-import { navigateBack } from '../ui/PageHeader';
 
 interface ActivityMenuProps {
   activity: Activity;
@@ -18,6 +18,7 @@ interface ActivityMenuProps {
 
 export function ActivityMenu({ activity, extraItems }: ActivityMenuProps) {
   const account = useAccount();
+  const navigateBack = useNavigateBack();
   const [overlay, setOverlay] = useState<'rename' | 'delete' | null>(null);
   const closeOverlay = () => setOverlay(null);
 

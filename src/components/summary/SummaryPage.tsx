@@ -55,7 +55,7 @@ export function SummaryPage({ activity }: { activity: Activity }) {
 
   function repeatActivity(): void {
     prepareRepeatDraft(account, activity);
-    router.push('/activity/new');
+    router.navigate('/activity/new');
   }
 
   return (

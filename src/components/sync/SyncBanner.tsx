@@ -52,7 +52,7 @@ function OfflineQueueBanner() {
       action={{
         label: 'View',
         accessibilityLabel: 'View sync queue',
-        onPress: () => router.push('/cloud-sync'),
+        onPress: () => router.navigate('/cloud-sync'),
       }}
     />
   );

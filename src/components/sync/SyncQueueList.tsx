@@ -73,7 +73,7 @@ export function SyncQueueList() {
     action: {
       label: formatRelativeDay(activity.startedAt, now),
       accessibilityLabel: `Open ${activity.name}`,
-      onPress: () => router.push(`/activity/${activity.id}`),
+      onPress: () => router.navigate(`/activity/${activity.id}`),
     },
     data: periods,
   }));

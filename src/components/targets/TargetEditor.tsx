@@ -107,7 +107,9 @@ export function TargetEditor({ scope, targets }: TargetEditorProps) {
           onClose={() => setIsPickingAthlete(false)}
         />
       )}
-      {form && <TargetFormSheet scope={scope} {...form} onClose={() => setForm(null)} />}
+      {form && (
+        <TargetFormSheet scope={scope} targets={targets} {...form} onClose={() => setForm(null)} />
+      )}
     </>
   );
 }

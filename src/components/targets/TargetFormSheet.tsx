@@ -7,10 +7,11 @@ import { useAthlete } from '../../hooks/useAthletes';
 import { useDisplayFormat } from '../../hooks/useSettings';
 import { buildTargetFormSchema } from '../../lib/measurementForms';
 import { formatNumberInput } from '../../lib/numbers';
-import { DIRECTION_LABELS } from '../../lib/targets';
+import { describeTarget, DIRECTION_LABELS } from '../../lib/targets';
 import { convertFromSi, getUnitSymbol } from '../../lib/units';
 import type { Target, TargetScope } from '../../types/target';
 import { MetricBar } from '../metrics/MetricBar';
+import { AppText } from '../ui/AppText';
 import { ChoiceBar } from '../ui/ChoiceBar';
 import { buildChoices } from '../ui/choices';
 import { FormSheet } from '../ui/FormSheet';
@@ -18,13 +19,20 @@ import { FormTextField } from '../ui/FormTextField';
 
 interface TargetFormSheetProps {
   scope: TargetScope;
+  targets: Target[];
   athleteId: string | null;
   /** Omitted to add a target. */
   target?: Target;
   onClose: () => void;
 }
 
-export function TargetFormSheet({ scope, athleteId, target, onClose }: TargetFormSheetProps) {
+export function TargetFormSheet({
+  scope,
+  targets,
+  athleteId,
+  target,
+  onClose,
+}: TargetFormSheetProps) {
   const account = useAccount();
   const format = useDisplayFormat();
   const athlete = useAthlete(athleteId);
@@ -39,6 +47,9 @@ export function TargetFormSheet({ scope, athleteId, target, onClose }: TargetFor
     },
   });
   const metric = useWatch({ control, name: 'metric' });
+  const replacedTarget = targets.find(
+    (other) => other !== target && other.athleteId === athleteId && other.metric === metric,
+  );
 
   function storeTarget(fields: Omit<TargetFields, 'athleteId'>): void {
     saveTarget(account, scope, { ...fields, athleteId }, target?.id);
@@ -55,7 +66,10 @@ export function TargetFormSheet({ scope, athleteId, target, onClose }: TargetFor
     <FormSheet
       title={athlete ? `Target for ${athlete.name}` : 'Group target'}
       control={control}
-      submitAction={{ label: 'Save target', onPress: submitForm }}
+      submitAction={{
+        label: replacedTarget ? 'Replace target' : 'Save target',
+        onPress: submitForm,
+      }}
       secondaryAction={
         target && { label: 'Remove target', icon: 'trash-2', onPress: () => removeTarget(target) }
       }
@@ -86,6 +100,12 @@ export function TargetFormSheet({ scope, athleteId, target, onClose }: TargetFor
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
+      {replacedTarget && (
+        <AppText
+          variant="captionStrong"
+          color="warning"
+        >{`A metric has one target. This replaces “${describeTarget(replacedTarget, format)}”.`}</AppText>
+      )}
     </FormSheet>
   );
 }

@@ -20,7 +20,7 @@ export function Banner({ message, tone, icon, action }: BannerProps) {
   return (
     <Row gap="md" style={[layoutStyles.gutter, { backgroundColor: usePalette()[background] }]}>
       <Icon name={icon} size={16} color={foreground} />
-      <AppText aria-live="polite" variant="captionStrong" color={foreground} style={styles.message}>
+      <AppText variant="captionStrong" color={foreground} style={styles.message}>
         {message}
       </AppText>
       {action && <TextButton {...action} variant="captionStrong" color={foreground} isUnderlined />}

@@ -17,7 +17,7 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** Visible while mounted. The last button calls `onClose`. */
+/** Visible while mounted. The last button calls `onClose`, except while an action is in progress. */
 export function Dialog({
   title,
   message,
@@ -27,8 +27,9 @@ export function Dialog({
   children,
 }: DialogProps) {
   const styles = useStyles();
+  const isBusy = actions.some((action) => action.isLoading);
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={isBusy ? undefined : onClose}>
       <View style={styles.frame}>
         <View role="alertdialog" aria-modal style={styles.dialog}>
           <ScrollView
@@ -50,6 +51,7 @@ export function Dialog({
               <Button
                 label={closeLabel}
                 variant={actions.length > 0 ? 'plain' : 'secondary'}
+                isDisabled={isBusy}
                 onPress={onClose}
               />
             </Column>

@@ -5,18 +5,14 @@ import { createThemedStyles } from '../../theme/themeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, layoutStyles, Row } from './Layout';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <Row>
       <Icon name="alert-circle" size={16} color="danger" />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="bodyStrong"
-        color="danger"
-        style={layoutStyles.fill}
-      >
+      <AppText role="alert" variant="bodyStrong" color="danger" style={layoutStyles.fill}>
         {message}
       </AppText>
     </Row>

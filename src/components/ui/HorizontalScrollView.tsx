@@ -20,6 +20,7 @@ interface HorizontalScrollViewProps extends Pick<
 export function HorizontalScrollView({
   background,
   style,
+  'aria-hidden': isHidden,
   ...scrollProps
 }: HorizontalScrollViewProps) {
   const palette = usePalette();
@@ -28,7 +29,7 @@ export function HorizontalScrollView({
   const [offset, setOffset] = useState(0);
 
   return (
-    <View onLayout={onLayout} style={style}>
+    <View aria-hidden={isHidden} onLayout={onLayout} style={style}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"

@@ -13,7 +13,7 @@ const FADE_DURATION_MS = 150;
 interface OverlayProps {
   children: ReactNode;
   /** Called for a backdrop tap, the Android back button and the screen reader's escape gesture. */
-  onClose: () => void;
+  onClose: (() => void) | undefined;
 }
 
 /** Mounted overlays by id, oldest first. */
@@ -46,7 +46,7 @@ function OverlayHost({ store }: { store: OverlayStore }) {
   const overlays = Object.entries(useStore(store));
   const [topId, topOverlay] = overlays.at(-1) ?? [];
   const [isPresented, setIsPresented] = useState(false);
-  const closeTopOverlay = () => topOverlay?.onClose();
+  const closeTopOverlay = () => topOverlay?.onClose?.();
 
   return (
     <Modal

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useNavigateBack } from '../../hooks/useNavigateBack';
 import { SIZES, SPACING } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/themeContext';
 import { AppText } from './AppText';
@@ -15,14 +15,9 @@ export interface PageHeaderProps {
   actions?: ReactNode;
 }
 
-/** A screen opened by a deep link may have no history. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 export function PageHeader({ overline, title, isTab = false, actions }: PageHeaderProps) {
   const styles = useStyles();
+  const navigateBack = useNavigateBack();
   return (
     <Row style={[styles.header, isTab && styles.tabHeader]}>
       <Row gap="xs" style={layoutStyles.fill}>

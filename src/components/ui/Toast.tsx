@@ -1,11 +1,11 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { RADII, SPACING } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/themeContext';
 import { AppText } from './AppText';
 import { Row } from './Layout';
 import { TextButton, type TextAction } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
@@ -24,10 +24,10 @@ export function useShowToast() {
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => setToast(null),
       toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,

@@ -7,7 +7,7 @@ import { roundValue } from './values';
 /** Bounds the text in memory and the work between two checks of the time slice. */
 const BATCH_SAMPLE_COUNT = 200;
 
-export interface SampleBatch {
+interface SampleBatch {
   segment: ExportSegment;
   /** The counters are the participant's running totals, not the device's. */
   samples: LiveSample[];

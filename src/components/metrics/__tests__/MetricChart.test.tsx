@@ -1,5 +1,4 @@
 import { render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { launchTestAccount } from '../../../../tests/support/testAccount';
@@ -7,18 +6,16 @@ import { AccountContext } from '../../../hooks/useAccount';
 import { PALETTES } from '../../../theme/palette';
 import { MetricChart } from '../MetricChart';
 
-/** Renders each list of values in turn, and returns the props of the final paths. */
-async function renderPaths(...valueLists) {
+/** Returns the props of the paths that are drawn after a change from `initialValues` to `values`. */
+async function renderPaths(values, initialValues = values) {
   const account = await launchTestAccount();
-  render(<View />);
-  for (const values of valueLists) {
-    screen.rerender(
-      <AccountContext value={account}>
-        <MetricChart metric="speed" values={values} target={undefined} timeLabels={[]} />
-      </AccountContext>,
-    );
-  }
-  return screen.UNSAFE_queryAllByType(Path).map(({ props }) => props);
+  const buildChart = (chartValues) => (
+    <AccountContext value={account}>
+      <MetricChart metric="speed" values={chartValues} target={undefined} timeLabels={[]} />
+    </AccountContext>
+  );
+  render(buildChart(initialValues)).rerender(buildChart(values));
+  return screen.UNSAFE_getAllByType(Path).map(({ props }) => props);
 }
 
 // react-native-svg throws on Android for path data that it cannot parse.
@@ -47,7 +44,7 @@ it('draws no line across a gap', async () => {
 it('redraws when the values change within the same axis range', async () => {
   const expectedPaths = await renderPaths([3, 2, 1]);
 
-  const paths = await renderPaths([1, 2, 3], [3, 2, 1]);
+  const paths = await renderPaths([3, 2, 1], [1, 2, 3]);
 
   expect(paths.map(({ d }) => d)).toEqual(expectedPaths.map(({ d }) => d));
 });
