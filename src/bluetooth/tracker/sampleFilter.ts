@@ -1,10 +1,19 @@
 import { getMaximum } from '../../lib/sampleSeries';
-import type { CounterField, LiveSample } from '../../types/sample';
+import type { LiveSample } from '../../types/sample';
 
 /** Limits on a counter's increase in one second, far above any athlete's. */
 export const MAX_DISTANCE_ABOVE_PEAK_SPEED_M = 30;
 export const MAX_LOAD_PER_SECOND = 100;
 const MAX_ACCELERATIONS_PER_SECOND = 2;
+
+function isIncreaseWithin(
+  earlierValue: number | null | undefined,
+  laterValue: number | null,
+  maxIncrease: number,
+): boolean {
+  const increase = (laterValue ?? 0) - (earlierValue ?? 0);
+  return increase >= 0 && increase <= maxIncrease;
+}
 
 /**
  * True if `later` follows `earlier` in time, and no counter decreases or increases impossibly fast
@@ -16,19 +25,17 @@ export function isPlausibleSuccessor(
   startedAt: number,
 ): boolean {
   const intervalS = (later.ts - (earlier?.ts ?? startedAt)) / 1000;
-  const maxSpeedMs = (later.peakSpeedMs ?? 0) + MAX_DISTANCE_ABOVE_PEAK_SPEED_M;
-
-  function isWithinRate(field: CounterField, maxPerSecond: number): boolean {
-    const increase = (later[field] ?? 0) - (earlier?.[field] ?? 0);
-    return increase >= 0 && increase <= maxPerSecond * intervalS;
-  }
-
+  const maxDistanceM = ((later.peakSpeedMs ?? 0) + MAX_DISTANCE_ABOVE_PEAK_SPEED_M) * intervalS;
   return (
     intervalS > 0 &&
-    isWithinRate('distanceM', maxSpeedMs) &&
-    isWithinRate('hsDistanceM', maxSpeedMs) &&
-    isWithinRate('playerLoad', MAX_LOAD_PER_SECOND) &&
-    isWithinRate('accelCount', MAX_ACCELERATIONS_PER_SECOND)
+    isIncreaseWithin(earlier?.distanceM, later.distanceM, maxDistanceM) &&
+    isIncreaseWithin(earlier?.hsDistanceM, later.hsDistanceM, maxDistanceM) &&
+    isIncreaseWithin(earlier?.playerLoad, later.playerLoad, MAX_LOAD_PER_SECOND * intervalS) &&
+    isIncreaseWithin(
+      earlier?.accelCount,
+      later.accelCount,
+      MAX_ACCELERATIONS_PER_SECOND * intervalS,
+    )
   );
 }
 

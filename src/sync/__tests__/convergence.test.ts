@@ -6,7 +6,7 @@ import { STORAGE_DELAY_MS } from './support/crashablePhone';
 import { runSimulation, serializePeriod } from './support/simulation';
 import { EDIT_STEPS, EVENT_STEPS } from './support/simulationSteps';
 
-const RUN_COUNT = Number(process.env.SYNC_PROPERTY_RUN_COUNT ?? 400);
+const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 400);
 const SEED = Number(process.env.SYNC_PROPERTY_SEED ?? 1);
 const TIMEOUT_MS = 180_000 + RUN_COUNT * 200;
 
