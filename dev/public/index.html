@@ -26,7 +26,7 @@
           margin-left: max(0px, 50vw - 375px);
           transform: translateZ(0);
         }
-        body > div:not(#root) > div {
+        [role='dialog'] {
           overflow: clip;
         }
       }

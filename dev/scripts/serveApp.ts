@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
 
 import { TEST_PASSWORD } from '../fakes/fakeAuth';
 import { createEmulatorAccount, type EmulatorAccount } from '../seed/emulatorAccounts';
@@ -12,11 +13,20 @@ const ACCOUNTS: EmulatorAccount[] = [
   { uid: 'empty', email: 'new@example.com', squad: [] },
 ];
 
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
+  );
+}
+
 /** Runs under the emulators. Arguments are passed to `expo start`. */
 async function serveApp(): Promise<void> {
   await Promise.all(ACCOUNTS.map(createEmulatorAccount));
 
   console.log(`\nLoadline preview: http://localhost:${PORT}`);
+  if (process.argv.includes('--lan'))
+    console.log(`Development build: http://${findLanAddress()}:${PORT}`);
   for (const { email, squad } of ACCOUNTS) {
     console.log(
       `  ${email} / ${TEST_PASSWORD}  (${squad.length > 0 ? 'a squad with past activities' : 'empty'})`,
