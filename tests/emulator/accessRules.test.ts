@@ -1,4 +1,4 @@
-import { ALLOWED, createClients, createClientsFor, DENIED } from './support/rules';
+import { ALLOWED, createClients, createDocumentClients, DENIED } from './support/rules';
 
 describe.each(['profile', 'athlete', 'activity', 'period'])('%s', (kind) => {
   const update = kind === 'profile' ? { displayName: 'Sam' } : { name: 'Renamed', revision: 2 };
@@ -9,13 +9,13 @@ describe.each(['profile', 'athlete', 'activity', 'period'])('%s', (kind) => {
     ['signedOut', DENIED],
   ])('as %s', (role, expected) => {
     it(`create is ${expected}`, async () => {
-      const clients = await createClientsFor(kind);
+      const clients = await createDocumentClients(kind);
 
       expect(await clients[role].write(kind)).toBe(expected);
     });
 
     it(`update is ${expected}`, async () => {
-      const clients = await createClientsFor(kind);
+      const clients = await createDocumentClients(kind);
       await clients.seed(kind);
 
       expect(await clients[role].write(kind, update)).toBe(expected);
@@ -32,14 +32,14 @@ describe.each(['profile', 'athlete', 'activity', 'period'])('%s', (kind) => {
   });
 
   it('refuses a hard delete', async () => {
-    const { owner, seed } = await createClientsFor(kind);
+    const { owner, seed } = await createDocumentClients(kind);
     await seed(kind);
 
     expect(await owner.delete(kind)).toBe(DENIED);
   });
 
   it('refuses a write from a deleted account', async () => {
-    const { owner, seed } = await createClientsFor(kind);
+    const { owner, seed } = await createDocumentClients(kind);
     await seed('deletionMarker');
 
     expect(await owner.write(kind)).toBe(DENIED);

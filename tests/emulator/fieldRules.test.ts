@@ -1,4 +1,4 @@
-import { ALLOWED, createClientsFor, DENIED } from './support/rules';
+import { ALLOWED, createDocumentClients, DENIED } from './support/rules';
 
 const buildSerials = (count) => Array.from({ length: count }, (_, index) => `LL-104${index}`);
 
@@ -93,7 +93,7 @@ const CASES = {
 
 describe.each(Object.entries(CASES))('%s', (kind, { nameField, maxNameLength, valid, invalid }) => {
   async function createDocument(changes) {
-    const { owner } = await createClientsFor(kind);
+    const { owner } = await createDocumentClients(kind);
     return owner.write(kind, changes);
   }
 

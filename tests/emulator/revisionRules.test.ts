@@ -1,4 +1,4 @@
-import { ALLOWED, createClients, createClientsFor, DENIED } from './support/rules';
+import { ALLOWED, createClients, createDocumentClients, DENIED } from './support/rules';
 
 const DELETED_AT = new Date(0);
 
@@ -58,7 +58,7 @@ describe('period', () => {
     [3, ALLOWED],
     [5, ALLOWED],
   ])('revision %i over revision 3 is %s', async (revision, expected) => {
-    const { owner, seed } = await createClientsFor('period');
+    const { owner, seed } = await createDocumentClients('period');
     await seed('period', { revision: 3, syncState: 'synced' });
 
     expect(await owner.write('period', { revision })).toBe(expected);

@@ -110,7 +110,7 @@ export function createClients() {
 }
 
 /** Like `createClients`, with the parent that a document of `kind` needs. */
-export async function createClientsFor(kind) {
+export async function createDocumentClients(kind) {
   const clients = createClients();
   if (kind === 'period') await clients.seed('activity');
   return clients;

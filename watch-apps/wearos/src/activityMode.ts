@@ -22,7 +22,7 @@ export function createActivityMode({ keepAwake, phoneLink }: WatchServices): Act
     clearInterval(requestIntervalId);
   }
 
-  function exit(): void {
+  function exitActivityMode(): void {
     clearTimers();
     releaseLock?.();
     releaseLock = null;
@@ -31,10 +31,10 @@ export function createActivityMode({ keepAwake, phoneLink }: WatchServices): Act
   return {
     renew() {
       clearTimers();
-      exitTimeoutId = setTimeout(exit, EXIT_TIMEOUT_MS);
+      exitTimeoutId = setTimeout(exitActivityMode, EXIT_TIMEOUT_MS);
       requestIntervalId = setInterval(phoneLink.requestSnapshot, REQUEST_INTERVAL_MS);
       releaseLock ??= keepAwake.acquireLock();
     },
-    exit,
+    exitActivityMode,
   };
 }
