@@ -35,6 +35,6 @@ export function createActivityMode({ keepAwake, phoneLink }: WatchServices): Act
       requestIntervalId = setInterval(phoneLink.requestSnapshot, REQUEST_INTERVAL_MS);
       releaseLock ??= keepAwake.acquireLock();
     },
-    exitActivityMode,
+    exit: exitActivityMode,
   };
 }
