@@ -34,6 +34,5 @@ export default defineConfig({
     cwd: 'dev',
     port: PORT,
     timeout: 600_000,
-    reuseExistingServer: !process.env.CI,
   },
 });

@@ -47,6 +47,7 @@ describe('Targets', () => {
     await addGroupTarget('3000');
 
     await pressButton('Add group target');
+    await pressControl('tab', 'Distance');
 
     expect(await screen.findByText(/This replaces “at least 3,000 m”/)).toBeOnTheScreen();
   });

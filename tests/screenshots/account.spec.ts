@@ -63,6 +63,17 @@ defineScenario('storage faults', async (page, captureScreen) => {
   await captureScreen('home-unreadable-and-signed-out', 'Sign in again to sync');
   await pressButton(page, 'Sign in again');
   await captureScreen('sign-in-again', 'Enter the password');
+  await pressButton(page, 'Cancel');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Simulated full disk');
+    };
+  });
+  await selectTab(page, 'Athletes');
+  await pressButton(page, 'Add athlete');
+  await enterText(page, 'Name', 'Tom Hale');
+  await pressButton(page, 'Save athlete');
+  await captureScreen('storage-full', 'aren’t saved yet');
   await page.addInitScript(() => {
     Storage.prototype.key = () => {
       throw new Error('Simulated read failure');

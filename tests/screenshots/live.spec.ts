@@ -37,6 +37,11 @@ defineScenario('group activity', async (page, captureScreen) => {
   await saveTarget(page, 'Distance', 'At least', '-6');
   await captureScreen('target-form-error', 'can’t be negative');
   await saveTarget(page, 'Distance', 'At least', '3,000');
+  await pressButton(page, 'Add group target');
+  await selectTab(page, 'Distance');
+  await captureScreen('target-form-replace', 'This replaces');
+  await pressButton(page, 'Close sheet');
+  await pressButton(page, 'Discard');
   await pressButton(page, 'Add individual override');
   await pressButton(page, /Tom Hale/);
   await saveTarget(page, 'Distance', 'At most', '2500');
@@ -124,4 +129,9 @@ defineScenario('small activities', async (page, captureScreen) => {
     await advanceTime(page, 45);
     await captureScreen(`live-${index + 2}-devices`, 'No GPS fix');
   }
+  await pressButton(page, /^HR Strap.*Not measured/);
+  await captureScreen('player-unassigned-strap', 'No athlete has this device');
+  await pressButton(page, 'Device options');
+  await pressButton(page, /^Replace device/);
+  await captureScreen('live-replace-unassigned', 'assign one first');
 });

@@ -7,6 +7,7 @@ import {
   toggleSimulator,
 } from '../support/browserApp';
 import { EMULATOR_PORTS } from '../../dev/emulatorConfig';
+import { getAdminFirestore } from '../../dev/seed/emulatorAccounts';
 import { defineScenario, LONG_NAME_SQUAD } from './scenario';
 
 defineScenario('summary', async (page, captureScreen) => {
@@ -26,13 +27,21 @@ defineScenario('summary', async (page, captureScreen) => {
   await pressButton(page, /^Correct athletes/);
   await captureScreen('summary-correct-athletes', 'Whose numbers');
   await pressButton(page, 'Close sheet');
+  await pressButton(page, 'Activity options');
+  await pressButton(page, 'Delete activity');
+  await captureScreen('summary-delete', 'Delete this activity?');
+  await pressButton(page, 'Cancel');
   await toggleSimulator(page, 'LL-1042: In range');
   await pressButton(page, 'Export file');
   await captureScreen('export-live-data', 'Export live data?');
   await pressButton(page, 'Download first');
   await captureScreen('download-low-battery', 'Low battery');
   await pressButton(page, 'Download anyway');
-  await captureScreen('download-running', 'Pause download');
+  await captureScreen('download-running', /About .* left/);
+  await pressButton(page, 'Pause download');
+  await captureScreen('download-paused', 'Paused');
+  await pressButton(page, 'Download from devices');
+  await pressButton(page, 'Download anyway');
   await captureScreen('download-failed', 'Out of range');
 });
 
@@ -69,4 +78,20 @@ defineScenario('periods and sync', async (page, captureScreen) => {
   await signIn(page, account);
   await pressButton(page, /Top-up runs/);
   await captureScreen('summary-other-phone', 'Warm-up');
+});
+
+defineScenario('export and remote deletion', async (page, captureScreen) => {
+  const account = await createTestAccount(LONG_NAME_SQUAD);
+  await signIn(page, account);
+  await pressButton(page, /Reserves v Northfield.*Synced/);
+  const activities = getAdminFirestore().collection(`users/${account.uid}/activities`);
+  const [match] = (await activities.where('type', '==', 'match').get()).docs;
+  await match.ref.update({ deletedAt: new Date(), revision: 100 });
+  await captureScreen('summary-removed-from-cloud', 'Removed from the cloud');
+
+  // Slows the export enough to capture its progress.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  await pressButton(page, 'Export file');
+  await captureScreen('export-progress', 'Preparing the export');
 });

@@ -37,7 +37,10 @@ export function PlayerChartCard({
   range,
   onRangeChange,
 }: PlayerChartCardProps) {
-  const [metric, setMetric] = useState<Metric>('speed');
+  const { maxSpeedMs, maxHrBpm } = data.activityTotals;
+  const [metric, setMetric] = useState<Metric>(
+    maxSpeedMs === null && maxHrBpm !== null ? 'heartRate' : 'speed',
+  );
   const periods = listVisiblePeriods(activity.periods);
   const period = periods.find(({ id }) => id === range);
   const { value, total, target } = getMetricReading(

@@ -9,6 +9,7 @@ import { buildTargetFormSchema } from '../../lib/measurementForms';
 import { formatNumberInput } from '../../lib/numbers';
 import { describeTarget, DIRECTION_LABELS } from '../../lib/targets';
 import { convertFromSi, getUnitSymbol } from '../../lib/units';
+import { METRICS, type Metric } from '../../types/metric';
 import type { Target, TargetScope } from '../../types/target';
 import { MetricBar } from '../metrics/MetricBar';
 import { AppText } from '../ui/AppText';
@@ -16,6 +17,8 @@ import { ChoiceBar } from '../ui/ChoiceBar';
 import { buildChoices } from '../ui/choices';
 import { FormSheet } from '../ui/FormSheet';
 import { FormTextField } from '../ui/FormTextField';
+
+const SUGGESTED_METRICS: Metric[] = ['distance', ...METRICS];
 
 interface TargetFormSheetProps {
   scope: TargetScope;
@@ -36,10 +39,14 @@ export function TargetFormSheet({
   const account = useAccount();
   const format = useDisplayFormat();
   const athlete = useAthlete(athleteId);
+  const otherTargets = targets.filter((other) => other !== target && other.athleteId === athleteId);
+  const freeMetric = SUGGESTED_METRICS.find(
+    (metric) => !otherTargets.some((other) => other.metric === metric),
+  );
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(buildTargetFormSchema(format)),
     defaultValues: {
-      metric: target?.metric ?? 'distance',
+      metric: target?.metric ?? freeMetric ?? 'distance',
       direction: target?.direction ?? 'min',
       value: target
         ? formatNumberInput(convertFromSi(target.metric, target.value, format), format.locale)
@@ -47,9 +54,7 @@ export function TargetFormSheet({
     },
   });
   const metric = useWatch({ control, name: 'metric' });
-  const replacedTarget = targets.find(
-    (other) => other !== target && other.athleteId === athleteId && other.metric === metric,
-  );
+  const replacedTarget = otherTargets.find((other) => other.metric === metric);
 
   function storeTarget(fields: Omit<TargetFields, 'athleteId'>): void {
     saveTarget(account, scope, { ...fields, athleteId }, target?.id);
